@@ -1,0 +1,21 @@
+import type { FileExtension } from './media';
+
+/** Emptied at launch and after a purge. */
+export const TEMPORARY_DIRECTORY = 'tmp';
+
+export function getTemporaryPath(fileName: string): string {
+  return `${TEMPORARY_DIRECTORY}/${fileName}`;
+}
+
+/** The first two characters of the id spread the files over 256 directories. */
+function getShardedPath(directory: string, mediaId: string, extension: FileExtension): string {
+  return `${directory}/${mediaId.slice(0, 2)}/${mediaId}.${extension}`;
+}
+
+export function getOriginalPath(mediaId: string, extension: FileExtension): string {
+  return getShardedPath('media', mediaId, extension);
+}
+
+export function getThumbnailPath(mediaId: string): string {
+  return getShardedPath('thumbnails', mediaId, 'jpg');
+}

@@ -1,0 +1,46 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rectangle extends Point, Size {}
+
+export type RotationDegrees = 0 | 90 | 180 | 270;
+
+/** Maps a point of B onto A: `a = scale * R(rotation) * b + (tx, ty)`, `rotation` in radians. */
+export interface SimilarityTransform {
+  scale: number;
+  rotation: number;
+  tx: number;
+  ty: number;
+}
+
+export function getDistance(from: Point, to: Point): number {
+  'worklet';
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** Returns the largest size with the aspect ratio of `content` that fits inside `bounds`. */
+export function fitSize(content: Size, bounds: Size): Size {
+  'worklet';
+  const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}
+
+/** Returns the size of an image as displayed, after its clockwise `rotationDegrees`. */
+export function getDisplayedSize(image: Size & { rotationDegrees: RotationDegrees }): Size {
+  'worklet';
+  return image.rotationDegrees % 180 === 0
+    ? { width: image.width, height: image.height }
+    : { width: image.height, height: image.width };
+}
