@@ -1,7 +1,10 @@
 import type { FileExtension } from './media';
 
-/** Emptied at launch and after a purge. */
+/** Emptied at launch. */
 export const TEMPORARY_DIRECTORY = 'tmp';
+
+/** Holds shared files, which a recipient may read after the share sheet closes. A purge empties it. */
+export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
 
 export function getTemporaryPath(fileName: string): string {
   return `${TEMPORARY_DIRECTORY}/${fileName}`;

@@ -42,6 +42,8 @@ export interface FileStore {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Succeeds when the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes the directory with its contents. Succeeds when it does not exist. */
+  deleteDirectory(path: string): Promise<void>;
   /** Deletes `TEMPORARY_DIRECTORY` and the cache directories of the native modules. */
   clearTemporaryFiles(): Promise<void>;
   /** Returns null when the system does not report it. */
