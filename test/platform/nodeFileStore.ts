@@ -50,6 +50,10 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
     return resolvePath(path);
   }
 
+  async function deleteDirectory(path: string): Promise<void> {
+    fs.rmSync(resolvePath(path), { recursive: true, force: true });
+  }
+
   return {
     rootDirectory,
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
@@ -72,8 +76,8 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
       fs.copyFileSync(resolvePath(sourcePath), prepareDestination(destinationPath, size));
     },
     deleteFile: async (path) => fs.rmSync(resolvePath(path), { force: true }),
-    clearTemporaryFiles: async () =>
-      fs.rmSync(resolvePath(TEMPORARY_DIRECTORY), { recursive: true, force: true }),
+    deleteDirectory,
+    clearTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY),
     getFreeByteCount: async () => freeByteCount,
     setFreeByteCount(byteCount) {
       freeByteCount = byteCount;

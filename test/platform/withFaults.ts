@@ -34,6 +34,7 @@ function guardFileStore(files: FileStore, guard: Guard): Partial<FileStore> {
     moveFile: guard(files.moveFile),
     copyFile: guard(files.copyFile),
     deleteFile: guard(files.deleteFile),
+    deleteDirectory: guard(files.deleteDirectory),
     clearTemporaryFiles: guard(files.clearTemporaryFiles),
   };
 }

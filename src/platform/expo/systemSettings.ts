@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+import type { SystemSettings } from '../types';
+
+export const expoSystemSettings: SystemSettings = { openAppSettings: () => openSettings() };
