@@ -1,4 +1,5 @@
 import { setUpTests } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 setUpTests();
 
@@ -34,3 +35,6 @@ jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
 }));
+
+// The preset's mock never calls back, and a menu opens only after its anchor is measured.
+View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);

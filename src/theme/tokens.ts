@@ -128,6 +128,7 @@ export const WIDTHS = { sidebar: 360, sheet: 560, content: 720 };
 
 export const SHADOWS = {
   control: { boxShadow: '0 1px 5px rgba(0,0,0,0.1)' },
+  thumb: { boxShadow: '0 1px 4px rgba(0,0,0,0.3)' },
   floating: { boxShadow: '0 4px 16px rgba(0,0,0,0.12)' },
   overlay: { boxShadow: '0 10px 40px rgba(0,0,0,0.22)' },
 };

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useThemeColors } from '../../theme/ThemeProvider';
+import { getToneColor, type Tone } from '../../theme/tones';
+
+interface SpinnerProps {
+  label?: string;
+  tone?: Tone;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({
+  label = 'Working',
+  tone = 'secondary',
+  size = 'small',
+}: SpinnerProps): ReactElement {
+  const color = getToneColor(useThemeColors(), tone);
+  return <ActivityIndicator aria-label={label} color={color} size={size} />;
+}

@@ -1,0 +1,44 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
+
+const ALL_EDGES: readonly Edge[] = ['top', 'right', 'bottom', 'left'];
+
+interface ScreenProps {
+  ground?: 'page' | 'card';
+  /** The edges to keep clear. Omit `bottom` for a list that scrolls under the home bar. */
+  edges?: readonly Edge[];
+  className?: string;
+  testID?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  ground = 'page',
+  edges = ALL_EDGES,
+  className,
+  testID,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  function getPadding(edge: Edge): number {
+    return edges.includes(edge) ? insets[edge] : 0;
+  }
+
+  return (
+    <View
+      testID={testID}
+      className={clsx('flex-1', ground === 'page' ? 'bg-page' : 'bg-card', className)}
+      style={{
+        paddingTop: getPadding('top'),
+        paddingRight: getPadding('right'),
+        paddingBottom: getPadding('bottom'),
+        paddingLeft: getPadding('left'),
+      }}
+    >
+      {children}
+    </View>
+  );
+}
