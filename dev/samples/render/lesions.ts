@@ -17,7 +17,7 @@ function repeatAtSutures(length: number, drawItem: (getRandom: () => number) => 
   const sutureCount = Math.floor(length / SUTURE_SPACING);
   return repeatMarkup(sutureCount, (index) => {
     const x = (index - (sutureCount - 1) / 2) * SUTURE_SPACING + (getRandom() - 0.5) * 0.7;
-    return `<g transform="translate(${x} 0) rotate(${(getRandom() - 0.5) * 14})">${drawItem(getRandom)}</g>`;
+    return `<g transform="translate(${x} 0) rotate(${(getRandom() - 0.5) * 14})">${drawItem(createRandom(index + 1))}</g>`;
   });
 }
 

@@ -23,7 +23,7 @@ const LINE_STYLES = {
 };
 
 const HALO_WIDTH = 2;
-const HALO_OPACITY = 0.22;
+const HALO_OPACITY = 0.3;
 
 interface GuideLineProps {
   path: string;
