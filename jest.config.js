@@ -10,6 +10,8 @@ const TRANSPILED_PACKAGES = [
   'nativewind',
   'standard-navigation',
   'jose',
+  'oauth2-mock-server',
+  'is-plain-obj',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`];
 
@@ -35,7 +37,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/', '\\.s3\\.test\\.ts$'],
-      transform: { '\\.[jt]s$': '@swc/jest' },
+      transform: { '\\.m?[jt]s$': '@swc/jest' },
       transformIgnorePatterns,
     },
     createDeviceProject('ios'),
