@@ -1,6 +1,6 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
-/** Each icon as an SF Symbol and as a Material Symbol. */
+/** Each icon as an SF Symbol that iOS 16 has, and as a Material Symbol. */
 export const ICON_SYMBOLS = {
   back: ['chevron.left', 'arrow_back_ios_new'],
   chevronLeft: ['chevron.left', 'chevron_left'],
@@ -25,7 +25,7 @@ export const ICON_SYMBOLS = {
   check: ['checkmark', 'check'],
   checkCircle: ['checkmark.circle', 'check_circle'],
   circle: ['circle', 'circle'],
-  selectMany: ['checkmark.rectangle.stack', 'library_add_check'],
+  selectMany: ['checkmark.square', 'library_add_check'],
   info: ['info.circle', 'info'],
   help: ['questionmark.circle', 'help'],
   warning: ['exclamationmark.triangle', 'warning'],
@@ -70,7 +70,7 @@ export const ICON_SYMBOLS = {
   layersOff: ['square.3.layers.3d.slash', 'layers_clear'],
   photo: ['photo', 'image'],
   photos: ['photo.on.rectangle', 'photo_library'],
-  import: ['photo.badge.plus', 'add_photo_alternate'],
+  import: ['plus.rectangle.on.rectangle', 'add_photo_alternate'],
   video: ['video', 'videocam'],
   mic: ['mic', 'mic'],
   micOff: ['mic.slash', 'mic_off'],
@@ -99,7 +99,7 @@ export const ICON_SYMBOLS = {
   sideBySide: ['rectangle.split.2x1', 'splitscreen_right'],
   overlay: ['square.on.square', 'join_inner'],
   slider: ['arrow.left.and.line.vertical.and.arrow.right', 'flip'],
-  grip: ['chevron.left.chevron.right', 'code'],
+  grip: ['arrow.left.and.right', 'code'],
   align: ['scope', 'my_location'],
   autoAlign: ['wand.and.stars', 'wand_stars'],
   swap: ['arrow.left.arrow.right', 'swap_horiz'],

@@ -32,6 +32,7 @@ export function Slider({ variant = 'action', className, ...options }: SliderProp
   }
 
   const pan = Gesture.Pan()
+    .withTestId('slider')
     .minDistance(0)
     .onBegin(moveThumb)
     .onUpdate(moveThumb)
