@@ -1,0 +1,36 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+
+import { isInList } from '../conditions';
+import type { Queryable, Transaction } from '../database';
+import { orphanFiles } from '../schema/device';
+import { mediaItems } from '../schema/library';
+
+export type OrphanReason = (typeof orphanFiles.$inferSelect)['reason'];
+
+export async function markFileUnindexed(transaction: Transaction, path: string): Promise<void> {
+  await transaction
+    .insert(orphanFiles)
+    .values({ path, reason: 'unindexed' })
+    .onConflictDoUpdate({ target: orphanFiles.path, set: { reason: 'unindexed' } });
+}
+
+/** Marks the originals and thumbnails of the media items that match `condition` for deletion. */
+export async function markMediaFilesPurged(transaction: Transaction, condition: SQL): Promise<void> {
+  for (const column of [mediaItems.fileUri, mediaItems.thumbUri]) {
+    await transaction.run(sql`
+      insert or replace into ${orphanFiles} (path, reason)
+      select ${column}, 'purged' from ${mediaItems} where ${column} is not null and ${condition}`);
+  }
+}
+
+export async function selectOrphanPaths(
+  queryable: Queryable,
+  reason: OrphanReason,
+): Promise<string[]> {
+  const rows = await queryable.select().from(orphanFiles).where(eq(orphanFiles.reason, reason));
+  return rows.map((row) => row.path);
+}
+
+export async function unmarkOrphanFiles(transaction: Transaction, paths: string[]): Promise<void> {
+  await transaction.delete(orphanFiles).where(isInList(orphanFiles.path, paths));
+}

@@ -1,0 +1,2 @@
+/** All that a patient can see while holding the device. */
+export type PresentationContent = { kind: 'photos'; mediaIds: string[] };

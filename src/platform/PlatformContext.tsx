@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { AppPlatform } from './types';
+
+export const PlatformContext = createContext<AppPlatform | null>(null);
+
+export function usePlatform(): AppPlatform {
+  const platform = use(PlatformContext);
+  if (!platform) throw new Error('usePlatform requires a PlatformContext provider');
+  return platform;
+}

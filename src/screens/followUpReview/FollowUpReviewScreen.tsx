@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+
+// TODO
+export function FollowUpReviewScreen(): ReactNode { return null; }

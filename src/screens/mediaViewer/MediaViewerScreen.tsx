@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+
+// TODO
+export function MediaViewerScreen(): ReactNode { return null; }
