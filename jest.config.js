@@ -6,7 +6,6 @@ const TRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   '@shopify/flash-list',
-  '@gorhom',
   'nativewind',
   'standard-navigation',
   'jose',

@@ -39,6 +39,7 @@ function createQueryable(executeQuery: QueryExecutor): Queryable {
       // For `get`, Drizzle expects the row itself, and undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }
@@ -46,7 +47,9 @@ function createQueryable(executeQuery: QueryExecutor): Queryable {
 function throwStorageError(cause: unknown): never {
   if (cause instanceof AppError) throw cause;
   const isDiskFull = /database or disk is full/i.test(String(cause));
-  throw new AppError(isDiskFull ? 'storage-full' : 'storage-failure', `SQLite: ${cause}`, { cause });
+  throw new AppError(isDiskFull ? 'storage-full' : 'storage-failure', `SQLite: ${cause}`, {
+    cause,
+  });
 }
 
 /** Opens the one connection. A mutex keeps unrelated queries out of an open transaction. */
