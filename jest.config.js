@@ -9,6 +9,8 @@ const TRANSPILED_PACKAGES = [
   'nativewind',
   'standard-navigation',
   'jose',
+  'uuid',
+  'react-error-boundary',
   'oauth2-mock-server',
   'is-plain-obj',
 ];

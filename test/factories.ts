@@ -13,15 +13,24 @@ import { updateSettings } from '../src/services/settings';
 export const LEFT_FOREARM_ID = getDefaultTagId('location', 'Left forearm');
 export const EXCISION_ID = getDefaultTagId('procedure', 'Excision');
 
-export function createTestPatient(context: ServiceContext, displayName = 'Chiara Bellini'): Promise<string> {
+export function createTestPatient(
+  context: ServiceContext,
+  displayName = 'Chiara Bellini',
+): Promise<string> {
   return createPatient(context, { displayName });
 }
 
 /** Writes a JPEG of random noise, so no two have the same bytes. Returns its temporary path. */
-export async function writeTestPhoto({ platform }: ServiceContext, width = 64, height = 48): Promise<string> {
+export async function writeTestPhoto(
+  { platform }: Pick<ServiceContext, 'platform'>,
+  width = 64,
+  height = 48,
+): Promise<string> {
   const path = getTemporaryPath(`${platform.crypto.createUuid()}.jpg`);
   const pixels = await platform.crypto.getRandomBytes(width * height * 3);
-  const jpeg = await sharp(pixels, { raw: { width, height, channels: 3 } }).jpeg().toBuffer();
+  const jpeg = await sharp(pixels, { raw: { width, height, channels: 3 } })
+    .jpeg()
+    .toBuffer();
   await platform.files.writeBytes(path, jpeg);
   return path;
 }
@@ -59,7 +68,8 @@ export async function createTestPhotos(
 ): Promise<MediaItem[]> {
   const patientId = overrides.patientId ?? (await createTestPatient(context));
   const items: MediaItem[] = [];
-  while (items.length < count) items.push(await createTestPhoto(context, { ...overrides, patientId }));
+  while (items.length < count)
+    items.push(await createTestPhoto(context, { ...overrides, patientId }));
   return items;
 }
 
@@ -67,5 +77,7 @@ export async function createTestPhotos(
 export function setSubscribed(context: ServiceContext, active: boolean): Promise<void> {
   const now = context.platform.clock.getTime();
   const expiresAt = now + 365 * MILLISECONDS_PER_DAY;
-  return updateSettings(context, { entitlement: { active, productId: 'yearly', expiresAt, checkedAt: now } });
+  return updateSettings(context, {
+    entitlement: { active, productId: 'yearly', expiresAt, checkedAt: now },
+  });
 }

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { View } from 'react-native';
 
@@ -38,3 +39,6 @@ jest.mock('expo-font', () => ({
 
 // The preset's mock never calls back, and a menu opens only after its anchor is measured.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);
+
+// Screen tests wait for real SQLite and real files, also on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 });

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { AppError } from '../models/errors';
@@ -87,7 +88,7 @@ export async function connectDatabase(platform: ServicePlatform): Promise<Databa
       } catch (error) {
         // SQLite rolls back by itself on a full disk, and a second rollback then fails.
         await executeScript('rollback').catch(() => undefined);
-        throw error;
+        throw error instanceof DrizzleQueryError ? error.cause : error;
       }
     });
     if (committedTables.size > 0) listeners.forEach((listener) => listener(committedTables));
