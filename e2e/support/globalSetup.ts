@@ -1,0 +1,3 @@
+import { writeCameraFeed } from './cameraFeed';
+
+export default writeCameraFeed;

@@ -1,0 +1,10 @@
+export { expectAccessible } from './accessibility';
+export { CAMERA_FEED_SCENE, getSamplePhotoPath } from './cameraFeed';
+export { captureScreen } from './captureScreen';
+export type { Device } from './device';
+export type { DownloadedFile, Pixels } from './files';
+export { chooseFiles, readDownload, readPixels } from './files';
+export { expect, test } from './fixtures';
+export { dragPointer, dragWithin, getBounds, getPoint } from './gestures';
+export { waitUntilSettled } from './settling';
+export { VIEWPORTS } from './viewports';
