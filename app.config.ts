@@ -6,6 +6,8 @@ const CAMERA_USAGE = 'Sameframe uses the camera to take clinical photos and vide
 const MICROPHONE_USAGE =
   'Sameframe uses the microphone when you record a patient video with audio on.';
 const FACE_ID_USAGE = 'Sameframe uses Face ID to unlock your patient records.';
+const LOCAL_NETWORK_USAGE =
+  "Sameframe uses the local network to sync patient records with your clinic's server.";
 const PHOTO_IMPORT_USAGE =
   'Sameframe copies only the photos and videos that you choose into a patient record.';
 const PHOTO_EXPORT_USAGE =
@@ -36,6 +38,7 @@ const config: ExpoConfig = {
     infoPlist: {
       // The share sheet always offers "Save Image", which terminates an app without this text.
       NSPhotoLibraryAddUsageDescription: PHOTO_EXPORT_USAGE,
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE,
       UIFileSharingEnabled: false,
       LSSupportsOpeningDocumentsInPlace: false,
     },
