@@ -3,8 +3,8 @@ import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 /** Each icon as an SF Symbol that iOS 16 has, and as a Material Symbol. */
 export const ICON_SYMBOLS = {
   back: ['chevron.left', 'arrow_back_ios_new'],
-  chevronLeft: ['chevron.left', 'chevron_left'],
-  chevronRight: ['chevron.right', 'chevron_right'],
+  chevronLeft: ['chevron.left', 'arrow_back_ios_new'],
+  chevronRight: ['chevron.right', 'arrow_forward_ios'],
   chevronDown: ['chevron.down', 'keyboard_arrow_down'],
   chevronUp: ['chevron.up', 'keyboard_arrow_up'],
   close: ['xmark', 'close'],

@@ -9,6 +9,7 @@ import type { PressHandler } from '../buttons/usePressHandler';
 import { Text } from '../text/Text';
 
 const BACK_LABELS = { back: 'Back', close: 'Close' };
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.control };
 
 interface ScreenHeaderProps {
   title?: string;
@@ -49,22 +50,12 @@ export function ScreenHeader({
       )}
       <View className="flex-1">
         {!!title && (
-          <Text
-            role="heading"
-            variant="headline"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-          >
+          <Text role="heading" variant="headline" {...SINGLE_LINE_PROPS}>
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text
-            variant="footnote"
-            tone="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-          >
+          <Text variant="footnote" tone="secondary" {...SINGLE_LINE_PROPS}>
             {subtitle}
           </Text>
         )}

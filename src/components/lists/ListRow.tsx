@@ -90,7 +90,7 @@ function RowContent({
 function renderAccessory(accessory: Accessory, isChecked: boolean): ReactNode {
   switch (accessory) {
     case 'chevron':
-      return <Icon name="chevronRight" size={16} tone="tertiary" />;
+      return <Icon name="chevronRight" size={13} tone="tertiary" />;
     case 'switch':
       return <SwitchMark isOn={isChecked} />;
     case 'check':
