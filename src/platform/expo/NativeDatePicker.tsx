@@ -1,8 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, Text } from 'react-native';
+import { Platform } from 'react-native';
 
+import { Touchable } from '../../components/buttons/Touchable';
+import { Text } from '../../components/text/Text';
 import type { DatePickerProps } from '../types';
 
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -45,14 +47,13 @@ export function NativeDatePicker({
   ).format(pickerProps.value);
 
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={accessibilityLabel}
+    <Touchable
+      aria-label={accessibilityLabel}
       accessibilityValue={{ text }}
-      className="bg-fill min-h-[44px] justify-center rounded-lg px-3 active:opacity-60"
+      className="min-h-[44px] justify-center rounded-lg bg-fill px-3"
       onPress={() => DateTimePickerAndroid.open(pickerProps)}
     >
-      <Text className="text-label">{text}</Text>
-    </Pressable>
+      <Text>{text}</Text>
+    </Touchable>
   );
 }
