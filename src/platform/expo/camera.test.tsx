@@ -13,9 +13,15 @@ jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = jest.requireActual('react');
   return {
     Camera: { getCameraPermissionsAsync: jest.fn(), requestMicrophonePermissionsAsync: jest.fn() },
-    CameraView: function MockCameraView(props: { ref: unknown; onCameraReady: () => void }) {
-      useImperativeHandle(props.ref, () => mockView);
-      useEffect(props.onCameraReady, [props.onCameraReady]);
+    CameraView: function MockCameraView({
+      ref,
+      onCameraReady,
+    }: {
+      ref: unknown;
+      onCameraReady: () => void;
+    }) {
+      useImperativeHandle(ref, () => mockView);
+      useEffect(() => onCameraReady(), [onCameraReady]);
       return null;
     },
   };
