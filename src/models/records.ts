@@ -1,8 +1,8 @@
 import type { AnnotationLayer, Calibration } from './annotation';
-import type { AlignPoints, ComparisonMode } from './comparison';
+import type { ComparisonView } from './comparison';
 import type { ConsentScope, Signature } from './consent';
 import type { CalendarDate, CaptureTime } from './dates';
-import type { RotationDegrees, SimilarityTransform, Size } from './geometry';
+import type { RotationDegrees, Size } from './geometry';
 import type { CameraFacing, FileExtension, FlashMode, Guide, MediaKind, SyncState } from './media';
 
 /** Times are milliseconds since the epoch. */
@@ -63,17 +63,8 @@ export interface Annotation extends SyncedRecord {
   calibration: Calibration | null;
 }
 
-export interface Comparison extends SyncedRecord {
+export interface Comparison extends SyncedRecord, Omit<ComparisonView, 'isStacked'> {
   patientId: string;
-  mediaAId: string;
-  mediaBId: string;
-  mode: ComparisonMode;
-  /** From 0 to 1. */
-  opacity: number;
-  /** From 0 to 1: the fraction of the width that shows A. */
-  sliderPos: number;
-  transform: SimilarityTransform;
-  alignPoints: AlignPoints | null;
   createdAt: number;
 }
 

@@ -49,6 +49,8 @@ CREATE TABLE `comparisons` (
 	`slider_pos` real NOT NULL,
 	`transform` text NOT NULL,
 	`align_points` text,
+	`viewport` text DEFAULT '{"scale":1,"offsetX":0,"offsetY":0}' NOT NULL,
+	`shows_annotations` integer DEFAULT true NOT NULL,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint

@@ -17,6 +17,7 @@ import type {
   MediaKind,
   SyncState,
 } from '../../models/media';
+import { FULL_VIEWPORT, type Viewport } from '../../models/viewport';
 import { syncedColumns, trashableColumns } from './columns';
 
 const IS_TRASHED = sql`deleted_at is not null`;
@@ -120,6 +121,8 @@ export const comparisons = sqliteTable(
     sliderPos: real().notNull(),
     transform: text({ mode: 'json' }).$type<SimilarityTransform>().notNull(),
     alignPoints: text({ mode: 'json' }).$type<AlignPoints>(),
+    viewport: text({ mode: 'json' }).$type<Viewport>().notNull().default(FULL_VIEWPORT),
+    showsAnnotations: integer({ mode: 'boolean' }).notNull().default(true),
     createdAt: integer().notNull(),
   },
   (table) => [
