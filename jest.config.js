@@ -13,6 +13,7 @@ const TRANSPILED_PACKAGES = [
   'react-error-boundary',
   'oauth2-mock-server',
   'is-plain-obj',
+  'cookie/',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`];
 

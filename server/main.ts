@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers';
+
 import { createApp } from './app';
 import { getRootCause } from './http/logging';
 import { createIdentityVerifier } from './identity';

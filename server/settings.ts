@@ -45,6 +45,8 @@ const environmentSchema = z.object({
   S3_BUCKET: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   QUOTA_GB: z.coerce
     .number()
     .positive()
@@ -63,8 +65,9 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   const definedEntries = Object.entries(environment).filter(([, value]) => value);
   const result = environmentSchema.safeParse(Object.fromEntries(definedEntries));
   if (!result.success) {
-    const lines = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
-    throw new Error(`Invalid settings:\n${lines.join('\n')}`);
+    throw createSettingsError(
+      ...result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`),
+    );
   }
 
   const variables = result.data;
@@ -91,10 +94,20 @@ export function parseSettings(environment: Record<string, string | undefined>): 
 function getStorageSettings(variables: z.infer<typeof environmentSchema>): StorageSettings {
   const { MEDIA_DIRECTORY: directory, S3_BUCKET: bucket } = variables;
   if (directory && !bucket) return { directory };
-  if (bucket && !directory) {
-    return { bucket, region: variables.S3_REGION, endpoint: variables.S3_ENDPOINT };
+  if (directory || !bucket) {
+    throw createSettingsError('Set exactly one of MEDIA_DIRECTORY and S3_BUCKET');
   }
-  throw new Error('Invalid settings:\nSet exactly one of MEDIA_DIRECTORY and S3_BUCKET');
+
+  const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = variables;
+  if (!accessKeyId || !secretAccessKey) {
+    throw createSettingsError('S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY');
+  }
+  const { S3_REGION: region, S3_ENDPOINT: endpoint } = variables;
+  return { bucket, region, endpoint, credentials: { accessKeyId, secretAccessKey } };
+}
+
+function createSettingsError(...reasons: string[]): Error {
+  return new Error(['Invalid settings:', ...reasons].join('\n'));
 }
 
 /** Signing keys that are fetched over plain HTTP could be replaced in transit. */

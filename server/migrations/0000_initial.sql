@@ -58,6 +58,6 @@ CREATE TABLE "sessions" (
 ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "records_account_id_sequence_index" ON "records" USING btree ("account_id","sequence");--> statement-breakpoint
+CREATE INDEX "records_account_id_sequence_index" ON "records" USING btree ("account_id","sequence") WHERE "records"."sequence" > 0;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");

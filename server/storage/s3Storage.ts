@@ -15,8 +15,7 @@ export interface S3Settings {
   region: string;
   /** For a service other than Amazon S3. */
   endpoint?: string;
-  /** Without it, the AWS SDK's default provider chain supplies the credentials. */
-  credentials?: { accessKeyId: string; secretAccessKey: string };
+  credentials: { accessKeyId: string; secretAccessKey: string };
 }
 
 export function createS3Client({ region, endpoint, credentials }: S3Settings): S3Client {

@@ -1,38 +1,49 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
+import type { SyncRecord } from '../../protocol/records';
 import type { Database } from './database';
 import { records } from './schema';
 import type { RecordPage, RecordPageQuery, RecordState, StoredRecord } from './types';
 
-export function findRecordStates(
+// A first upload grows an account faster than the planner's statistics follow. Each query here is
+// written so that its plan does not depend on them; otherwise a batch scans the whole account.
+
+/** pg returns `bigint` as a string and `float8` as a number; safe integers convert exactly. */
+const VERSION_COLUMNS = sql`id, deletion_version as "deletionVersion", is_purged as "isPurged",
+  updated_at::float8 as "updatedAt", change_id as "changeId"`;
+
+/**
+ * Binds `values` as one space-separated string, which PostgreSQL parses faster than an array
+ * literal. `syncRecordSchema` admits no space in any field.
+ */
+function bindArray(values: (string | number | boolean)[]): SQL {
+  return sql`string_to_array(${values.join(' ')}, ' ')`;
+}
+
+export async function findRecordStates(
   database: Database,
   accountId: string,
   recordIds: string[],
 ): Promise<RecordState[]> {
-  return database
-    .select({
-      id: records.id,
-      deletionVersion: records.deletionVersion,
-      isPurged: records.isPurged,
-      updatedAt: records.updatedAt,
-      changeId: records.changeId,
-      byteCount: records.byteCount,
-      fileGeneration: records.fileGeneration,
-    })
-    .from(records)
-    .where(
-      and(eq(records.accountId, accountId), sql`${records.id} = any(${sql.param(recordIds)})`),
-    );
+  // `limit 1` keeps the subquery one primary key lookup for each id.
+  const { rows } = await database.execute<Pick<RecordState, keyof RecordState>>(sql`
+    select state.*
+    from unnest(${bindArray(recordIds)}::uuid[]) as requested_id, lateral (
+      select ${VERSION_COLUMNS}, byte_count as "byteCount", file_generation as "fileGeneration"
+      from ${records}
+      where account_id = ${accountId} and id = requested_id
+      limit 1
+    ) as state`);
+  return rows;
 }
 
-/** Binds one array for each column: a row-by-row `values` list is several times slower. */
 export async function saveRecords(
   database: Database,
   accountId: string,
   storedRecords: StoredRecord[],
 ): Promise<void> {
   const bindColumn = (key: keyof StoredRecord) =>
-    sql.param(storedRecords.map((record) => record[key]));
+    bindArray(storedRecords.map((record) => record[key]));
 
   await database.execute(sql`
     insert into ${records} (account_id, id, sequence, updated_at, deletion_version,
@@ -45,8 +56,8 @@ export async function saveRecords(
       ${bindColumn('fileGeneration')}::integer[],
       ${bindColumn('byteCount')}::integer[],
       ${bindColumn('isPurged')}::boolean[],
-      ${bindColumn('changeId')}::text[],
-      ${bindColumn('ciphertext')}::text[])
+      ${bindColumn('changeId')},
+      ${bindColumn('ciphertext')})
     on conflict (account_id, id) do update set
       sequence = excluded.sequence,
       updated_at = excluded.updated_at,
@@ -63,32 +74,21 @@ export async function listRecords(
   accountId: string,
   { afterSequence, maxCount, targetByteCount }: RecordPageQuery,
 ): Promise<RecordPage> {
-  const page = database
-    .select({
-      id: records.id,
-      deletionVersion: records.deletionVersion,
-      isPurged: records.isPurged,
-      updatedAt: records.updatedAt,
-      changeId: records.changeId,
-      ciphertext: records.ciphertext,
-      sequence: records.sequence,
-      precedingBytes: sql<number>`
-        sum(${records.byteCount}) over (order by ${records.sequence} rows unbounded preceding)
-        - ${records.byteCount}`.as('preceding_bytes'),
-    })
-    .from(records)
-    .where(and(eq(records.accountId, accountId), gt(records.sequence, afterSequence)))
-    .orderBy(records.sequence)
-    .limit(maxCount)
-    .as('page');
-  const rows = await database
-    .select()
-    .from(page)
-    .where(lt(page.precedingBytes, targetByteCount))
-    .orderBy(page.sequence);
+  // With a subquery as its limit, the planner always prefers the ordered index scan to a sort.
+  const { rows } = await database.execute<SyncRecord & { sequence: string }>(sql`
+    select ${VERSION_COLUMNS}, ciphertext, sequence
+    from (
+      select *, sum(byte_count) over (order by sequence rows unbounded preceding) as total_bytes
+      from ${records}
+      where account_id = ${accountId} and sequence > ${afterSequence}
+      order by sequence
+      limit (select ${maxCount}::integer)
+    ) as page
+    where total_bytes - byte_count < ${targetByteCount}
+    order by sequence`);
 
   return {
-    records: rows.map(({ sequence, precedingBytes, ...record }) => record),
-    lastSequence: rows.at(-1)?.sequence ?? afterSequence,
+    records: rows.map(({ sequence, ...record }) => record),
+    lastSequence: Number(rows.at(-1)?.sequence ?? afterSequence),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -70,7 +71,10 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
-    index().on(table.accountId, table.sequence),
+    // Every sequence is positive. The condition stops a lookup by id from choosing this index.
+    index()
+      .on(table.accountId, table.sequence)
+      .where(sql`${table.sequence} > 0`),
   ],
 );
 

@@ -23,6 +23,8 @@ export interface Backup {
 }
 
 export interface TestBackend extends SyncBackend {
+  /** Absent for the memory backend. */
+  databaseUrl?: string;
   /** Copies all rows and files. */
   createBackup(): Promise<Backup>;
   /** Returns every row as text and every file as bytes. */
@@ -62,6 +64,7 @@ export async function openPostgresTestBackend(): Promise<TestBackend> {
 
   return {
     ...backend,
+    databaseUrl: database.url,
     async createBackup() {
       const dump = await dumpTables(database);
       const backupDirectory = await fs.mkdtemp(path.join(rootDirectory, 'backup-'));

@@ -38,6 +38,14 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   };
 }
 
+/** Resolves once a connection to the database is waiting for a lock. */
+export async function waitForLockWaiter(databaseUrl: string): Promise<void> {
+  const statement = `select pid from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  const waiters = await runQuery(databaseUrl, statement);
+  if (waiters.length === 0) await waitForLockWaiter(databaseUrl);
+}
+
 async function runQuery<Row extends QueryResultRow>(
   connectionString: string,
   statement: string,
