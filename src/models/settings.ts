@@ -7,6 +7,10 @@ export interface Settings {
   lastBackgroundAt: number | null;
   syncEnabled: boolean;
   lastSyncAt: number | null;
+  /** True once the user has confirmed saving the recovery key, or has typed it in. */
+  isRecoveryKeySaved: boolean;
+  /** When joining an account last replaced the recovery key. Earlier backups need the old key. */
+  recoveryKeyReplacedAt: number | null;
   lastBackupAt: number | null;
   patientSort: 'name' | 'lastVisit' | 'added';
   /** True while a patient holds the device; a relaunch then asks for authentication. */
@@ -20,6 +24,8 @@ export const DEFAULT_SETTINGS: Settings = {
   lastBackgroundAt: null,
   syncEnabled: false,
   lastSyncAt: null,
+  isRecoveryKeySaved: false,
+  recoveryKeyReplacedAt: null,
   lastBackupAt: null,
   patientSort: 'name',
   isPresenting: false,

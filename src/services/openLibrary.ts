@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { openDatabase } from '../db/openDatabase';
+import { mergeDeferredRecords } from '../db/queries/recordMerge';
 import type { ServicePlatform } from '../platform/types';
 import type { ServiceContext } from './context';
 import { deleteOrphanFiles } from './media/orphanFiles';
@@ -14,6 +15,7 @@ export async function openLibrary(platform: ServicePlatform): Promise<ServiceCon
   try {
     await platform.files.clearTemporaryFiles();
     await deleteOrphanFiles(context, 'unindexed');
+    await database.runTransaction(mergeDeferredRecords);
     await erasePurgedData(context);
     await purgeExpiredRecords(context);
     await createMissingThumbnails(context);

@@ -135,6 +135,8 @@ CREATE INDEX `media_items_patient` ON `media_items` (`patient_id`,`deleted_at`,`
 CREATE INDEX `media_items_visit` ON `media_items` (`visit_id`,`deleted_at`);--> statement-breakpoint
 CREATE INDEX `media_items_trash` ON `media_items` (`deletion_batch_id`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `media_items_without_thumbnail` ON `media_items` (`created_at`) WHERE thumb_uri is null and file_uri is not null;--> statement-breakpoint
+CREATE INDEX `media_items_original_download` ON `media_items` (`kind`) WHERE file_uri is null;--> statement-breakpoint
+CREATE INDEX `media_items_thumbnail_download` ON `media_items` (`thumb_uri`) WHERE thumb_uri is null and file_uri is null;--> statement-breakpoint
 CREATE TABLE `patients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -194,11 +196,25 @@ CREATE TABLE `stale_patients` (
 	`patient_id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `deferred_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`change_id` text NOT NULL,
+	`deletion_version` integer DEFAULT 0 NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`entity_type` text,
 	`change_id` text NOT NULL,
 	`refusal_reason` text
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_queue` ON `outbox` (`refusal_reason`,`entity_type`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
 );
 --> statement-breakpoint
 CREATE TABLE `tombstones` (
@@ -210,5 +226,8 @@ CREATE TABLE `tombstones` (
 --> statement-breakpoint
 CREATE TABLE `upload_jobs` (
 	`media_id` text PRIMARY KEY NOT NULL,
+	`queue` text DEFAULT 'thumbnail' NOT NULL,
 	`refusal_reason` text
 );
+--> statement-breakpoint
+CREATE INDEX `upload_jobs_queue` ON `upload_jobs` (`refusal_reason`,`queue`);

@@ -95,6 +95,12 @@ export const mediaItems = sqliteTable(
     index('media_items_without_thumbnail')
       .on(table.createdAt)
       .where(sql`thumb_uri is null and file_uri is not null`),
+    index('media_items_original_download')
+      .on(table.kind)
+      .where(sql`file_uri is null`),
+    index('media_items_thumbnail_download')
+      .on(table.thumbUri)
+      .where(sql`thumb_uri is null and file_uri is null`),
   ],
 );
 

@@ -1,23 +1,49 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { MediaKind } from '../../models/media';
 import type { EntityType } from '../entities';
 import { versionColumns } from './columns';
 
 /** What remains of a purged record. An id is in its entity's table or here, never in both. */
 export const tombstones = sqliteTable('tombstones', versionColumns);
 
-/** Records whose current version the server has not acknowledged. */
-export const outbox = sqliteTable('outbox', {
-  recordId: text().primaryKey(),
-  /** Null for a tombstone. */
-  entityType: text().$type<EntityType>(),
-  changeId: text().notNull(),
-  /** Set when the server refused this version. */
-  refusalReason: text(),
+/**
+ * Authentic records that this app version cannot decode. They are synced and backed up unchanged,
+ * and decoded again at each launch.
+ */
+export const deferredRecords = sqliteTable('deferred_records', {
+  ...versionColumns,
+  payload: text().notNull(),
 });
 
+/** Records whose current version the server has not acknowledged. */
+export const outbox = sqliteTable(
+  'outbox',
+  {
+    recordId: text().primaryKey(),
+    /** Null for a tombstone. */
+    entityType: text().$type<EntityType | 'deferred'>(),
+    changeId: text().notNull(),
+    /** Set when the server refused this version. */
+    refusalReason: text(),
+  },
+  (table) => [index('outbox_queue').on(table.refusalReason, table.entityType)],
+);
+
 /** Media items whose parts may be missing on the server. */
-export const uploadJobs = sqliteTable('upload_jobs', {
-  mediaId: text().primaryKey(),
-  refusalReason: text(),
+export const uploadJobs = sqliteTable(
+  'upload_jobs',
+  {
+    mediaId: text().primaryKey(),
+    /** After its thumbnail is sent, a job moves to the queue of its item's kind. */
+    queue: text().$type<'thumbnail' | MediaKind>().notNull().default('thumbnail'),
+    refusalReason: text(),
+  },
+  (table) => [index('upload_jobs_queue').on(table.refusalReason, table.queue)],
+);
+
+/** The fields of `ReplicationState`, one row each. */
+export const syncState = sqliteTable('sync_state', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }),
 });
