@@ -1,10 +1,10 @@
 import type { Point, SimilarityTransform } from '../models/geometry';
-import type { Plane } from './plane';
+import type { Grid, Plane } from './plane';
 import { normalizePoint, warpPlane } from './plane';
-import type { Pyramid } from './pyramid';
-import { selectLevel } from './pyramid';
+import type { PyramidPair } from './pyramid';
+import { selectBand } from './pyramid';
 import type { Task } from './scheduler';
-import type { SignMap, Tile } from './signTiles';
+import type { SignMap } from './signTiles';
 import {
   computeZScore,
   countMismatches,
@@ -19,6 +19,9 @@ export interface BlockMatch {
   from: Point;
   /** Where the block matches A best. */
   to: Point;
+  /** Position of the block in the block grid. */
+  column: number;
+  row: number;
   zScore: number;
   /** Lead of `zScore` over the best shift outside its peak. Near 0 on a straight edge and on noise. */
   distinctness: number;
@@ -33,6 +36,7 @@ export interface BlockSettings {
   radius: number;
 }
 
+/** Padding around A, so that blocks at its edges can be shifted too. */
 const MAP_MARGIN = 6;
 
 /** Half the width in pixels of a correlation peak. */
@@ -41,12 +45,12 @@ const PEAK_RADIUS = 1;
 /** A block needs usable signs on this fraction of its pixels. */
 const MIN_SIGN_FRACTION = 0.2;
 
-/** Every candidate is compared with the same levels of A. */
+/** Every candidate is compared with the same bands of A. */
 const signMaps = new WeakMap<Plane, SignMap>();
 
-function getSignMap(level: Plane): SignMap {
-  const map = signMaps.get(level) ?? createSignMap(level, MAP_MARGIN);
-  signMaps.set(level, map);
+function getSignMap(band: Plane): SignMap {
+  const map = signMaps.get(band) ?? createSignMap(band, MAP_MARGIN);
+  signMaps.set(band, map);
   return map;
 }
 
@@ -62,8 +66,13 @@ function findPeak(
   radius: number,
 ): { shift: Point; best: number; runnerUp: number } {
   const side = 2 * radius + 1;
-  const best = Math.min(...mismatches);
-  const peakIndex = mismatches.indexOf(best);
+  let peakIndex = 0;
+  let best = Infinity;
+  for (let index = 0; index < side * side; index++) {
+    if (mismatches[index]! >= best) continue;
+    best = mismatches[index]!;
+    peakIndex = index;
+  }
   const column = peakIndex % side;
   const row = (peakIndex - column) / side;
   const shift = { x: column - radius, y: row - radius };
@@ -77,76 +86,85 @@ function findPeak(
       mismatches[peakIndex + side]!,
     );
   }
-  const others = Array.from(mismatches);
-  for (let y = Math.max(0, row - PEAK_RADIUS); y <= Math.min(side - 1, row + PEAK_RADIUS); y++) {
-    others.fill(
-      Infinity,
-      y * side + Math.max(0, column - PEAK_RADIUS),
-      y * side + Math.min(side, column + PEAK_RADIUS + 1),
-    );
+  let runnerUp = Infinity;
+  for (let y = 0, index = 0; y < side; y++) {
+    const isPeakRow = Math.abs(y - row) <= PEAK_RADIUS;
+    for (let x = 0; x < side; x++, index++) {
+      const isInPeak = isPeakRow && Math.abs(x - column) <= PEAK_RADIUS;
+      if (!isInPeak && mismatches[index]! < runnerUp) runnerUp = mismatches[index]!;
+    }
   }
-  return { shift, best, runnerUp: Math.min(...others) };
+  return { shift, best, runnerUp };
 }
 
-/** Returns the start and the length of whole blocks centered on `length` pixels plus the spare margin. */
-function layOutBlocks(
-  length: number,
-  { blockSize, radius }: BlockSettings,
-): { start: number; length: number } {
-  const covered = Math.floor((length + 2 * (MAP_MARGIN - radius)) / blockSize) * blockSize;
-  return { start: Math.floor((length - covered) / 2) + MAP_MARGIN, length: covered };
+/** Returns the starts of as many blocks as fit on `mapLength` pixels with room for their shifts. */
+function listBlockStarts(mapLength: number, { blockSize, radius }: BlockSettings): number[] {
+  const blockCount = Math.floor((mapLength - 2 * radius) / blockSize);
+  const firstStart = Math.floor((mapLength - blockCount * blockSize) / 2);
+  return Array.from({ length: blockCount }, (_, index) => firstStart + index * blockSize);
+}
+
+/** Returns the index offsets of a square of shifts, row by row. */
+function listShifts(radius: number, mapWidth: number): number[] {
+  const shifts: number[] = [];
+  for (let y = -radius; y <= radius; y++) {
+    for (let x = -radius; x <= radius; x++) shifts.push(y * mapWidth + x);
+  }
+  return shifts;
+}
+
+function isInsideGrid({ x, y }: Point, { width, height, pixelsPerUnit }: Grid): boolean {
+  return Math.abs(x) * pixelsPerUnit <= width / 2 && Math.abs(y) * pixelsPerUnit <= height / 2;
+}
+
+function createBlockGrid(
+  { center, pixelsPerUnit }: Grid,
+  left: number,
+  top: number,
+  size: number,
+): Grid {
+  return {
+    width: size,
+    height: size,
+    pixelsPerUnit,
+    center: { x: center.x - left, y: center.y - top },
+  };
 }
 
 /** Warps B onto A with `transform` and finds the remaining shift of each block that has texture. */
 export function* matchBlocks(
-  a: Pyramid,
-  b: Pyramid,
+  { a, b }: PyramidPair,
   transform: SimilarityTransform,
   settings: BlockSettings,
 ): Task<BlockMatch[]> {
-  const { blockSize, radius } = settings;
-  const map = getSignMap(selectLevel(a, settings.resolution / Math.min(1, transform.scale)));
-  const levelB = selectLevel(b, map.pixelsPerUnit * transform.scale);
+  const { resolution, blockSize, radius } = settings;
+  const bandA = selectBand(a, resolution / Math.min(1, transform.scale));
+  yield;
+  const map = getSignMap(bandA);
+  yield;
+  const bandB = selectBand(b, map.pixelsPerUnit * transform.scale);
   const inverse = invertTransform(transform);
-  const columns = layOutBlocks(map.width - 2 * MAP_MARGIN, settings);
-  const rows = layOutBlocks(map.height - 2 * MAP_MARGIN, settings);
-  const shifts: number[] = [];
-  for (let y = -radius; y <= radius; y++) {
-    for (let x = -radius; x <= radius; x++) shifts.push(y * map.width + x);
-  }
+  const shifts = listShifts(radius, map.width);
+  const lefts = listBlockStarts(map.width, settings);
+  const halfBlock = (blockSize - 1) / 2;
 
   const matches: BlockMatch[] = [];
-  for (let top = rows.start; top < rows.start + rows.length; top += blockSize) {
+  for (const [row, top] of listBlockStarts(map.height, settings).entries()) {
     yield;
-    for (let left = columns.start; left < columns.start + columns.length; left += blockSize) {
-      const center = normalizePoint(map, left + (blockSize - 1) / 2, top + (blockSize - 1) / 2);
-      const from = transformPoint(inverse, center);
-      if (
-        2 * Math.abs(from.x) * levelB.pixelsPerUnit > levelB.width ||
-        2 * Math.abs(from.y) * levelB.pixelsPerUnit > levelB.height
-      )
-        continue;
-      const grid = {
-        width: blockSize,
-        height: blockSize,
-        pixelsPerUnit: map.pixelsPerUnit,
-        center: { x: map.center.x - left, y: map.center.y - top },
-      };
-      const tiles: Tile[] = createTiles(warpPlane(levelB, grid, inverse), map.width);
+    for (const [column, left] of lefts.entries()) {
+      const from = transformPoint(inverse, normalizePoint(map, left + halfBlock, top + halfBlock));
+      if (!isInsideGrid(from, bandB)) continue;
+      const block = warpPlane(bandB, createBlockGrid(map, left, top, blockSize), inverse);
+      const tiles = createTiles(block, map.width);
       const signCount = countSigns(tiles);
       if (signCount < MIN_SIGN_FRACTION * blockSize * blockSize) continue;
+
       for (const tile of tiles) tile.offset += top * map.width + left;
       const { shift, best, runnerUp } = findPeak(countMismatches(tiles, map, shifts), radius);
       const zScore = computeZScore(best, signCount);
-      matches.push({
-        from,
-        to: {
-          x: center.x + shift.x / map.pixelsPerUnit,
-          y: center.y + shift.y / map.pixelsPerUnit,
-        },
-        zScore,
-        distinctness: zScore - computeZScore(runnerUp, signCount),
-      });
+      const distinctness = zScore - computeZScore(runnerUp, signCount);
+      const to = normalizePoint(map, left + halfBlock + shift.x, top + halfBlock + shift.y);
+      matches.push({ from, to, column, row, zScore, distinctness });
     }
   }
   return matches;

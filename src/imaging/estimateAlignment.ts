@@ -1,63 +1,20 @@
 import type { SimilarityTransform } from '../models/geometry';
+import { findTransform } from './findTransform';
 import type { RgbaImage } from './luminance';
 import { getImageGrid } from './luminance';
-import type { Pyramid } from './pyramid';
 import { buildPyramid } from './pyramid';
-import type { RefinedCandidate } from './refinement';
-import { refineCandidate, selectBest } from './refinement';
 import type { Task } from './scheduler';
 import { runTask } from './scheduler';
-import type { Candidate, SearchRange } from './search';
-import { searchTransforms } from './search';
 import { createTransform } from './similarity';
 
 export type { RgbaImage };
 
-const MIN_IMAGE_SIDE = 48;
+/** A smaller or narrower image holds too few blocks to confirm a match. */
+const MIN_IMAGE_SIDE = 64;
 const MAX_ASPECT_RATIO = 4;
-const DEGREE = Math.PI / 180;
 
-export const SEARCH_RANGES: SearchRange[] = [
-  { resolution: 36, maxScale: 1.45, maxRotation: 22 * DEGREE, maxShift: 0.22 },
-  { resolution: 55, maxScale: 1.75, maxRotation: 36 * DEGREE, maxShift: 0.27 },
-  { resolution: 36, maxScale: 2, maxRotation: 180 * DEGREE, maxShift: 0.27 },
-];
-
-export const STAGES = [
-  { candidateCount: 10, resolution: 55, blockSize: 16, radius: 3, tolerance: 0.025 },
-  { candidateCount: 4, resolution: 78, blockSize: 16, radius: 3, tolerance: 0.018 },
-  { candidateCount: 2, resolution: 111, blockSize: 16, radius: 4, tolerance: 0.014 },
-];
-
-export function* refineCandidates(
-  a: Pyramid,
-  b: Pyramid,
-  initial: Candidate[],
-): Task<RefinedCandidate[]> {
-  let candidates = initial;
-  let refined: RefinedCandidate[] = [];
-  for (const stage of STAGES) {
-    refined = [];
-    for (const { transform } of selectBest(candidates, stage.candidateCount, 2 * stage.tolerance)) {
-      refined.push(yield* refineCandidate(a, b, transform, stage));
-    }
-    candidates = refined;
-  }
-  return refined;
-}
-
-function* findTransform(imageA: RgbaImage, imageB: RgbaImage): Task<SimilarityTransform | null> {
-  const a = yield* buildPyramid(imageA);
-  const b = yield* buildPyramid(imageB);
-  for (const range of SEARCH_RANGES) {
-    const [best] = selectBest(
-      yield* refineCandidates(a, b, yield* searchTransforms(a, b, range)),
-      1,
-      0,
-    );
-    if (best && best.score > 4.2) return best.transform;
-  }
-  return null;
+function* alignImages(imageA: RgbaImage, imageB: RgbaImage): Task<SimilarityTransform | null> {
+  return yield* findTransform({ a: yield* buildPyramid(imageA), b: yield* buildPyramid(imageB) });
 }
 
 function validateImage(name: string, { width, height, data }: RgbaImage): void {
@@ -78,7 +35,7 @@ function hasUsableSize({ width, height }: RgbaImage): boolean {
   return shortSide >= MIN_IMAGE_SIDE && Math.max(width, height) <= MAX_ASPECT_RATIO * shortSide;
 }
 
-export function convertToPixels(
+function convertToPixels(
   { scale, rotation, tx, ty }: SimilarityTransform,
   imageA: RgbaImage,
   imageB: RgbaImage,
@@ -105,6 +62,6 @@ export async function estimateAlignment(
   validateImage('imageA', imageA);
   validateImage('imageB', imageB);
   if (!hasUsableSize(imageA) || !hasUsableSize(imageB)) return null;
-  const transform = await runTask(findTransform(imageA, imageB));
+  const transform = await runTask(alignImages(imageA, imageB));
   return transform && convertToPixels(transform, imageA, imageB);
 }

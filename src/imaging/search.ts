@@ -1,8 +1,8 @@
 import type { SimilarityTransform } from '../models/geometry';
 import type { Grid, Plane } from './plane';
 import { createGrid, IDENTITY, normalizePoint, rescaleGrid, warpPlane } from './plane';
-import type { Pyramid } from './pyramid';
-import { selectLevel } from './pyramid';
+import type { Pyramid, PyramidPair } from './pyramid';
+import { selectBand } from './pyramid';
 import type { Task } from './scheduler';
 import type { SignMap, Tile } from './signTiles';
 import {
@@ -52,8 +52,8 @@ function listSteps(step: number, limit: number): number[] {
   return Array.from({ length: Math.round(limit / step) + 1 }, (_, index) => index * step);
 }
 
-function createTemplate(level: Plane, grid: Grid, rotation: number, mapWidth: number): Template {
-  const tiles = createTiles(warpPlane(level, grid, { ...IDENTITY, rotation: -rotation }), mapWidth);
+function createTemplate(band: Plane, grid: Grid, rotation: number, mapWidth: number): Template {
+  const tiles = createTiles(warpPlane(band, grid, { ...IDENTITY, rotation: -rotation }), mapWidth);
   const screeningTiles = tiles.filter((_, index) => index % SCREENING_STRIDE === 0);
   return {
     rotation,
@@ -115,8 +115,8 @@ function* searchNarrowInWide(
   range: SearchRange,
 ): Task<Candidate[]> {
   const { resolution } = range;
-  const level = selectLevel(narrow, resolution);
-  const { width, height } = rescaleGrid(level, resolution);
+  const band = selectBand(narrow, resolution);
+  const { width, height } = rescaleGrid(band, resolution);
   const longSide = Math.max(width, height);
   const isUpright = range.maxRotation < Math.PI / 4;
   const templateGrid = createGrid(
@@ -133,14 +133,14 @@ function* searchNarrowInWide(
 
   const templates: Template[] = [];
   for (const rotation of rotations) {
-    templates.push(createTemplate(level, templateGrid, rotation, mapGrid.width));
+    templates.push(createTemplate(band, templateGrid, rotation, mapGrid.width));
     yield;
   }
 
   const candidates: Candidate[] = [];
   for (const zoom of zooms) {
     const grid = { ...mapGrid, pixelsPerUnit: resolution * zoom };
-    const map = createSignMap(warpPlane(selectLevel(wide, grid.pixelsPerUnit), grid, IDENTITY), 0);
+    const map = createSignMap(warpPlane(selectBand(wide, grid.pixelsPerUnit), grid, IDENTITY), 0);
     const positions = listPositions(
       Math.ceil(range.maxShift * resolution * Math.sqrt(zoom)),
       margin,
@@ -165,7 +165,7 @@ function* searchNarrowInWide(
 }
 
 /** Tests every scale, rotation and shift of `range`. Returns one candidate per scale and rotation. */
-export function* searchTransforms(a: Pyramid, b: Pyramid, range: SearchRange): Task<Candidate[]> {
+export function* searchTransforms({ a, b }: PyramidPair, range: SearchRange): Task<Candidate[]> {
   const step = (2 * STEP_PIXELS) / range.resolution;
   const zooms = listSteps(step, Math.log(range.maxScale)).map(Math.exp);
   const rotations = listSteps(step, range.maxRotation).flatMap((angle) =>
