@@ -32,7 +32,13 @@ export function buildTimeline(
   for (const item of items) {
     const id = item.visitId;
     if (!visitsById.has(id) && purgedVisitIds.has(id)) {
-      visitsById.set(id, { id, date: getCaptureDate(item), note: null, isRecovered: true, items: [] });
+      visitsById.set(id, {
+        id,
+        date: getCaptureDate(item),
+        note: null,
+        isRecovered: true,
+        items: [],
+      });
     }
     visitsById.get(id)?.items.push(item);
   }
@@ -51,4 +57,24 @@ export function filterTimeline(timeline: TimelineVisit[], filter: MediaFilter): 
   return timeline
     .map((visit) => ({ ...visit, items: visit.items.filter(isMatch) }))
     .filter((visit) => visit.items.length > 0);
+}
+
+/** The newest visits of a timeline: enough to fill a screen while the rest loads. */
+export interface TimelineHead {
+  visits: TimelineVisit[];
+  firstVisitDate: CalendarDate | undefined;
+}
+
+export function countPhotos(visit: TimelineVisit): number {
+  return visit.items.filter((item) => item.kind === 'photo').length;
+}
+
+/** Returns the latest visit before `today` that has photos. */
+export function findRepeatableVisit(
+  timeline: TimelineVisit[],
+  today: CalendarDate,
+): TimelineVisit | undefined {
+  return timeline.find(
+    (visit) => visit.date < today && !visit.isRecovered && countPhotos(visit) > 0,
+  );
 }

@@ -183,15 +183,32 @@ CREATE TABLE `visits` (
 --> statement-breakpoint
 CREATE INDEX `visits_patient` ON `visits` (`patient_id`,`date`);--> statement-breakpoint
 CREATE INDEX `visits_trash` ON `visits` (`deletion_batch_id`) WHERE deleted_at is not null;--> statement-breakpoint
-CREATE TABLE `patient_summaries` (
-	`patient_id` text PRIMARY KEY NOT NULL,
-	`normalized_name` text NOT NULL,
-	`normalized_record_no` text,
-	`visit_count` integer NOT NULL,
-	`last_visit_date` text
+CREATE TABLE `patient_sections` (
+	`section_index` integer PRIMARY KEY NOT NULL,
+	`patient_count` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `patient_summaries_name` ON `patient_summaries` (`normalized_name`);--> statement-breakpoint
+CREATE TABLE `patient_summaries` (
+	`patient_id` text PRIMARY KEY NOT NULL,
+	`display_name` text NOT NULL,
+	`dob` text,
+	`record_no` text,
+	`is_recovered` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`section_index` integer NOT NULL,
+	`normalized_name` text NOT NULL,
+	`normalized_record_no` text,
+	`search_key` text NOT NULL,
+	`visit_count` integer NOT NULL,
+	`last_visit_date` text,
+	`thumb_uri` text,
+	`rotation_degrees` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `patient_summaries_name` ON `patient_summaries` (`section_index`,`normalized_name`,`search_key`);--> statement-breakpoint
+CREATE INDEX `patient_summaries_last_visit` ON `patient_summaries` (`last_visit_date`,`created_at`,`search_key`);--> statement-breakpoint
+CREATE INDEX `patient_summaries_added` ON `patient_summaries` (`created_at`,`search_key`);--> statement-breakpoint
+CREATE INDEX `patient_summaries_record_no` ON `patient_summaries` (`normalized_record_no`);--> statement-breakpoint
 CREATE TABLE `stale_patients` (
 	`patient_id` text PRIMARY KEY NOT NULL
 );

@@ -66,3 +66,14 @@ CREATE TRIGGER stale_tombstone_insert AFTER INSERT ON tombstones BEGIN
     UNION SELECT patient_id FROM media_items WHERE patient_id = new.id OR visit_id = new.id
   ON CONFLICT DO NOTHING;
 END;
+
+--> statement-breakpoint
+-- Patients per letter section. A summary is deleted and inserted again, never updated.
+CREATE TRIGGER sections_summary_insert AFTER INSERT ON patient_summaries BEGIN
+  INSERT INTO patient_sections VALUES (new.section_index, 1)
+  ON CONFLICT DO UPDATE SET patient_count = patient_count + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER sections_summary_delete AFTER DELETE ON patient_summaries BEGIN
+  UPDATE patient_sections SET patient_count = patient_count - 1 WHERE section_index = old.section_index;
+END;

@@ -1,8 +1,8 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { MediaPreview } from '../../models/records';
 import type { Queryable } from '../database';
-import { annotations, mediaItems } from '../schema/library';
+import { annotations, mediaItems, visits } from '../schema/library';
 
 export const MEDIA_PREVIEW_COLUMNS = {
   id: mediaItems.id,
@@ -30,4 +30,25 @@ export function selectMediaPreviews(
     .from(mediaItems)
     .where(and(eq(mediaItems.patientId, patientId), isNull(mediaItems.deletedAt)))
     .orderBy(mediaItems.capturedAt);
+}
+
+/** Returns the first `limit` live items in timeline order. The cross join fixes the loop order. */
+export function selectLeadingPreviews(
+  queryable: Queryable,
+  patientId: string,
+  limit: number,
+): Promise<MediaPreview[]> {
+  return queryable
+    .select(MEDIA_PREVIEW_COLUMNS)
+    .from(visits)
+    .crossJoin(mediaItems)
+    .where(
+      and(
+        eq(visits.patientId, patientId),
+        eq(mediaItems.visitId, visits.id),
+        isNull(mediaItems.deletedAt),
+      ),
+    )
+    .orderBy(desc(visits.date), desc(visits.createdAt), visits.id, mediaItems.capturedAt)
+    .limit(limit);
 }

@@ -1,4 +1,16 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { PatientBrowser } from '../patients/PatientBrowser';
 
-// TODO
-export function PatientDetailScreen(): ReactNode { return null; }
+export function PatientDetailScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { patientId } = useRouteParams('PatientDetail');
+  return (
+    <PatientBrowser
+      patientId={patientId}
+      onSelect={(nextId) => navigation.navigate('PatientDetail', { patientId: nextId })}
+      onDeselect={() => navigation.goBack()}
+    />
+  );
+}

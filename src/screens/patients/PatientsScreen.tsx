@@ -1,4 +1,25 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useLayout } from '../../theme/useLayout';
+import { PatientBrowser } from './PatientBrowser';
 
-// TODO
-export function PatientsScreen(): ReactNode { return null; }
+export function PatientsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { isSplit } = useLayout();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  function openPatient(patientId: string): void {
+    Keyboard.dismiss();
+    if (isSplit) setSelectedId(patientId);
+    else navigation.navigate('PatientDetail', { patientId });
+  }
+
+  return (
+    <PatientBrowser
+      patientId={selectedId}
+      onSelect={openPatient}
+      onDeselect={() => setSelectedId(null)}
+    />
+  );
+}
