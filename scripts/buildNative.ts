@@ -6,16 +6,17 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'dist/native';
 
-/** Source maps and asset maps name a file by its path from the repository root. */
+/** A source map names a file by its path from the repository root. */
 const DEV_PATH_PATTERN = /^\/?(dev|test|e2e)\//;
 
 /** Exports the Expo project in `projectDirectory` and returns the output directory. */
 function exportProject(projectDirectory: string): string {
   const cliArguments = [
-    ...['export', projectDirectory, '--output-dir', OUTPUT_DIRECTORY, '--source-maps'],
+    ...['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     // React Native ships no Hermes compiler for Linux on Arm.
     ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+    projectDirectory,
   ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: ROOT_DIRECTORY,

@@ -14,17 +14,17 @@ export const CHROMIUM_ARGUMENTS = [
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. Throws when there is none. */
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
   const searchPath: string = process.env.PATH ?? '';
-  const candidatePaths = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const candidatePaths = configuredPath
+    ? [configuredPath]
     : searchPath
         .split(path.delimiter)
         .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const chromiumPath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (!chromiumPath) {
     throw new Error(
-      `Chromium was not found ${CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH'}. ` +
+      `Chromium was not found ${configuredPath ? `at ${configuredPath}` : 'on PATH'}. ` +
         'Install it, or set CHROMIUM_PATH to its executable.',
     );
   }

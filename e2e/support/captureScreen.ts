@@ -14,11 +14,14 @@ function isSelected(name: string, filter: string | undefined): boolean {
 }
 
 async function saveScreenshots(page: Page, name: string, outputDirectory: string): Promise<void> {
-  const { SCREENSHOT_SIZES, SCREENSHOT_SCHEMES } = process.env;
   const originalViewport = page.viewportSize() ?? VIEWPORTS.tablet;
   const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
-  const sizes = Object.entries(VIEWPORTS).filter(([size]) => isSelected(size, SCREENSHOT_SIZES));
-  const colorSchemes = COLOR_SCHEMES.filter((scheme) => isSelected(scheme, SCREENSHOT_SCHEMES));
+  const sizes = Object.entries(VIEWPORTS).filter(([size]) =>
+    isSelected(size, process.env.SCREENSHOT_SIZES),
+  );
+  const colorSchemes = COLOR_SCHEMES.filter((scheme) =>
+    isSelected(scheme, process.env.SCREENSHOT_SCHEMES),
+  );
 
   for (const [size, viewport] of sizes) {
     await page.setViewportSize(viewport);

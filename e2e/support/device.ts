@@ -55,7 +55,7 @@ export async function launchDevice(page: Page, simulation: Partial<Simulation>):
   const errors = collectErrors(page);
   const dev = createRemoteControls(page);
 
-  async function relaunch(): Promise<void> {
+  async function launchApp(): Promise<void> {
     await page.goto('/');
     await page
       .waitForFunction(() => window.sameframeDev?.isLaunched())
@@ -72,6 +72,6 @@ export async function launchDevice(page: Page, simulation: Partial<Simulation>):
     },
     { key: SIMULATION_STORAGE_KEY, state: { ...TEST_SIMULATION, ...simulation } },
   );
-  await relaunch();
-  return { page, dev, errors, relaunch };
+  await launchApp();
+  return { page, dev, errors, relaunch: launchApp };
 }

@@ -1,8 +1,8 @@
-const { E2E_BASE_URL, E2E_PORT = '8090' } = process.env;
+const runningAppUrl = process.env.E2E_BASE_URL;
 
 /** True when the tests use a server that is already running, instead of a fresh export. */
-export const IS_APP_RUNNING = Boolean(E2E_BASE_URL);
+export const IS_APP_RUNNING = Boolean(runningAppUrl);
 
-export const APP_URL = E2E_BASE_URL || `http://localhost:${E2E_PORT}`;
+export const APP_URL = runningAppUrl || `http://localhost:${process.env.E2E_PORT || 8090}`;
 
 export const APP_PORT = Number(new URL(APP_URL).port);
