@@ -14,6 +14,8 @@ export type Pair<Value> = Record<Side, Value>;
 
 export const SIDES = ['a', 'b'] as const;
 
+export const COMPARISON_MODES = ['side', 'overlay', 'slider'] as const;
+
 export const MODE_NAMES: Record<ComparisonMode, string> = {
   side: 'Side by side',
   overlay: 'Overlay',
@@ -76,6 +78,10 @@ export function createComparisonView(mediaAId: string, mediaBId: string): Compar
     showsAnnotations: true,
     ...NO_ALIGNMENT,
   };
+}
+
+export function getPairIds({ a, b }: Pair<MediaItem>): PairIds {
+  return { mediaAId: a.id, mediaBId: b.id };
 }
 
 /** Throws `invalid-input` unless these are two different photos of one patient. */

@@ -11,6 +11,9 @@ import type { PaneStyles } from './paneStyles';
 const MIN_DIVIDER_WIDTH = 2;
 const DIVIDER_WIDTH_RATIO = 0.002;
 
+/** Up to this enlargement, a photo decoded at the size of its view still looks sharp. */
+export const MAX_DOWNSCALED_MAGNIFICATION = 1.25;
+
 /** One photo of a side-by-side comparison, or both photos combined. */
 export type PaneContent = Side | Exclude<ComparisonMode, 'side'>;
 

@@ -12,11 +12,8 @@ import {
 import { getComparisonLayout, getPlacementTransform } from '../../models/comparisonLayout';
 import type { Size } from '../../models/geometry';
 import { getViewportTransform } from '../../models/viewport';
-import { ComparisonPane, getPaneContents } from './ComparisonPane';
+import { ComparisonPane, getPaneContents, MAX_DOWNSCALED_MAGNIFICATION } from './ComparisonPane';
 import { getClipContentStyle, getClipStyle, type PaneStyles } from './paneStyles';
-
-/** Up to this enlargement, a photo decoded at the size of its view still looks sharp. */
-const MAX_DOWNSCALED_MAGNIFICATION = 1.25;
 
 interface ComparisonPictureProps {
   view: ComparisonView;

@@ -6,15 +6,15 @@ import type Animated from 'react-native-reanimated';
 type PaneStyle = ComponentProps<typeof Animated.View>['style'];
 
 export interface PaneStyles {
-  zoom: PaneStyle;
+  zoom?: PaneStyle;
   /** Aligns B. */
   placement: PaneStyle;
   /** Of B, in overlay mode. */
   opacity: PaneStyle;
   /** In slider mode: moves the view that clips A. */
-  clip: PaneStyle;
+  clip?: PaneStyle;
   /** Moves A back by the same distance, so that only the clipped edge moves. */
-  clipContent: PaneStyle;
+  clipContent?: PaneStyle;
 }
 
 export function getClipStyle(sliderPos: number, paneWidth: number): ViewStyle {

@@ -1,3 +1,5 @@
+import { selectComparedPhotos } from '../../db/queries/comparisons';
+import type { ComparedPhoto } from '../../models/comparison';
 import type { ServiceContext } from '../context';
 import { confirmDeviceOwner } from '../deviceOwner';
 import { updateSettings } from '../settings';
@@ -13,4 +15,13 @@ export async function endPresentation(context: ServiceContext): Promise<boolean>
   // A flag that stays set costs one more authentication; a full disk must not trap the owner here.
   await updateSettings(context, { isPresenting: false }).catch(() => undefined);
   return true;
+}
+
+/** Returns the photo with its annotation, so that it is never drawn before its redactions. */
+export async function getPresentedPhoto(
+  context: ServiceContext,
+  mediaId: string,
+): Promise<ComparedPhoto | null> {
+  const photo = (await selectComparedPhotos(context.database.reader, [mediaId])).get(mediaId);
+  return photo?.kind === 'photo' ? photo : null;
 }

@@ -1,0 +1,67 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
+
+import type { PhotoCaption, Side } from '../../models/comparison';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
+import { Text } from '../text/Text';
+
+/** The badge fades out while its photo's share of the pane falls through this range. */
+const FADE_RANGE = [0.08, 0.22];
+
+interface CaptionBadgeProps {
+  side: Side;
+  caption: PhotoCaption;
+  /** From 0 to 1: how much of the pane shows A. */
+  shareOfA: DerivedValue<number>;
+  /** Puts the badge at the right edge. */
+  isTrailing: boolean;
+}
+
+export function CaptionBadge({
+  side,
+  caption,
+  shareOfA,
+  isTrailing,
+}: CaptionBadgeProps): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => {
+    const share = side === 'a' ? shareOfA.get() : 1 - shareOfA.get();
+    return { opacity: interpolate(share, FADE_RANGE, [0, 1], 'clamp') };
+  });
+  return (
+    <Animated.View style={[styles.badge, isTrailing ? styles.trailing : styles.leading, fadeStyle]}>
+      <View
+        accessible
+        className={clsx('rounded-thumbnail bg-card px-2.5 py-1.5', isTrailing && 'items-end')}
+      >
+        <Text
+          variant="footnote"
+          weight="semibold"
+          tone={caption.title === 'After' ? 'action' : 'label'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        >
+          {caption.title}
+        </Text>
+        <Text
+          variant="caption"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          className={clsx(isTrailing && 'text-right')}
+        >
+          {caption.detail}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 10, maxWidth: '60%', pointerEvents: 'none' },
+  leading: { left: 10 },
+  trailing: { right: 10 },
+});
