@@ -32,6 +32,7 @@ export interface PatientListRequest {
 
 /** The outline of the whole list, and its patients from `offset` on. */
 export interface PatientListWindow {
+  /** A search counts only to the end of this window, so its list grows as it scrolls. */
   patientCount: number;
   /** Empty unless the whole library is listed by name. */
   sections: PatientSection[];

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, gte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PatientFields } from '../../models/patient';
 import {
   getPatientKeys,
@@ -48,17 +48,6 @@ export function selectPatientSections(queryable: Queryable): Promise<PatientSect
     .from(patientSections)
     .where(gt(patientSections.patientCount, 0))
     .orderBy(patientSections.sectionIndex);
-}
-
-export async function countMatchingPatients(
-  queryable: Queryable,
-  searchTerms: string[],
-): Promise<number> {
-  const [row] = await queryable
-    .select({ patientCount: count() })
-    .from(summaries)
-    .where(containsAllTerms(searchTerms));
-  return row?.patientCount ?? 0;
 }
 
 export function selectPatientSummaries(

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../components/buttons/Button';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { usePlan } from '../../hooks/useSettings';
 import type { ProgressiveTimeline } from '../../hooks/useVisits';
 import type { PatientProfile } from '../../models/patient';
@@ -56,6 +57,7 @@ export function PatientRecord({
   const filteredVisits = useMemo(() => filterTimeline(visits, filter), [visits, filter]);
   const selection = useMediaSelection(filteredVisits);
   const hasItems = visits.some((visit) => visit.items.length > 0);
+  useAndroidBack(selection.isActive, selection.stopSelecting);
 
   function showTab(nextTab: Tab): void {
     if (nextTab === tab) return;

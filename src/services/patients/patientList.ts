@@ -1,5 +1,4 @@
 import {
-  countMatchingPatients,
   selectDuplicatePatient,
   selectPatientSections,
   selectPatientSummaries,
@@ -9,7 +8,6 @@ import { hasErrorCode } from '../../models/errors';
 import type { PatientFields } from '../../models/patient';
 import {
   getSearchTerms,
-  PATIENT_WINDOW_SIZE,
   type PatientListRequest,
   type PatientListWindow,
   type PatientSection,
@@ -51,11 +49,7 @@ export async function getPatientListWindow(
 
   if (searchTerms.length > 0) {
     const patients = await selectPatientSummaries(reader, { sort, searchTerms, offset });
-    const isComplete = offset === 0 && patients.length < PATIENT_WINDOW_SIZE;
-    const patientCount = isComplete
-      ? patients.length
-      : await countMatchingPatients(reader, searchTerms);
-    return { patientCount, sections: [], offset, patients };
+    return { patientCount: offset + patients.length, sections: [], offset, patients };
   }
 
   const allSections = await selectPatientSections(reader);
