@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers';
-
 import { createApp } from './app';
 import { getRootCause } from './http/logging';
 import { createIdentityVerifier } from './identity';
@@ -45,8 +43,9 @@ async function main(): Promise<void> {
   await shutdownSignal;
   app.log.info('Shutting down');
   stopMaintenance();
-  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  const shutdownTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await app.close();
+  clearTimeout(shutdownTimer);
   await connection.close();
 }
 
