@@ -2,22 +2,16 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { createQueryClient, keepQueriesFresh } from './hooks/queryClient';
-import { usePurgeOnResume } from './hooks/usePurgeOnResume';
+import { useMaintenance } from './hooks/useMaintenance';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ExportRenderer } from './screens/export/ExportRenderer';
 import { LockGate } from './screens/lock/LockGate';
 import type { ServiceContext } from './services/context';
 
-/** Mounted only while the app is unlocked. */
-function UnlockedContent(): ReactElement {
-  usePurgeOnResume();
-  return (
-    <>
-      <ExportRenderer />
-      <RootNavigator />
-    </>
-  );
+function LibraryContent(): ReactElement {
+  useMaintenance();
+  return (<LockGate><ExportRenderer /><RootNavigator /></LockGate>);
 }
 
 /** The app over an open library. */
@@ -27,9 +21,7 @@ export function Library({ context }: { context: ServiceContext }): ReactElement 
   return (
     <ServicesContext value={context}>
       <QueryClientProvider client={queryClient}>
-        <LockGate>
-          <UnlockedContent />
-        </LockGate>
+        <LibraryContent />
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Settings } from '../models/settings';
 import { getSettings, updateSettings } from '../services/settings';
+import { getStorageUsage, type StorageUsage } from '../services/storage';
 import { getPlan, type Plan } from '../services/subscription/plan';
 import { useAction, type Action } from './useAction';
 import { useLibraryQuery } from './useLibraryQuery';
@@ -16,4 +17,8 @@ export function useUpdateSettings(): Action<[changes: Partial<Settings>], void> 
 
 export function usePlan(): UseQueryResult<Plan> {
   return useLibraryQuery(['plan'], getPlan);
+}
+
+export function useStorageUsage(): UseQueryResult<StorageUsage> {
+  return useLibraryQuery(['storageUsage'], getStorageUsage);
 }

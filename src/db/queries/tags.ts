@@ -3,8 +3,10 @@ import { and, desc, eq, isNull, max } from 'drizzle-orm';
 import { DEFAULT_TAG_NAMES } from '../../models/defaultTags';
 import { getDefaultTagId } from '../../models/derivedIds';
 import { groupTagRows, type Tag, type TagKind } from '../../models/tags';
+import { isInList } from '../conditions';
 import type { Queryable, Transaction } from '../database';
 import { ENTITY_TABLES } from '../entities';
+import { updateRecords } from '../records';
 import { mediaItems } from '../schema/library';
 
 /** Defaults are identical on every device and older than any edit, so they are never queued. */
@@ -44,4 +46,14 @@ export async function selectPatientTagIds(
     .groupBy(tagId)
     .orderBy(desc(max(mediaItems.capturedAt)));
   return rows.map((row) => row.tagId);
+}
+
+/** Applies `changes` to every row of the tag, so rows with one name stay one entry. */
+export async function updateTag(
+  transaction: Transaction,
+  kind: TagKind,
+  tag: Tag,
+  changes: Partial<Pick<Tag, 'name' | 'archived' | 'sortOrder'>>,
+): Promise<void> {
+  await updateRecords(transaction, kind, isInList(ENTITY_TABLES[kind].id, tag.ids), changes);
 }

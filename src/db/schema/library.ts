@@ -32,7 +32,7 @@ export const patients = sqliteTable(
     notes: text(),
     hidesThumbnails: integer({ mode: 'boolean' }).notNull().default(false),
   },
-  (table) => [index('patients_trash').on(table.deletionBatchId).where(IS_TRASHED)],
+  (table) => [index('patients_trash').on(table.retentionStartedAt).where(IS_TRASHED)],
 );
 
 export const visits = sqliteTable(
@@ -45,7 +45,7 @@ export const visits = sqliteTable(
   },
   (table) => [
     index('visits_patient').on(table.patientId, table.date),
-    index('visits_trash').on(table.deletionBatchId).where(IS_TRASHED),
+    index('visits_trash').on(table.retentionStartedAt).where(IS_TRASHED),
   ],
 );
 
@@ -91,7 +91,7 @@ export const mediaItems = sqliteTable(
   (table) => [
     index('media_items_patient').on(table.patientId, table.deletedAt, table.capturedAt),
     index('media_items_visit').on(table.visitId, table.deletedAt),
-    index('media_items_trash').on(table.deletionBatchId).where(IS_TRASHED),
+    index('media_items_trash').on(table.retentionStartedAt).where(IS_TRASHED),
     index('media_items_without_thumbnail')
       .on(table.createdAt)
       .where(sql`thumb_uri is null and file_uri is not null`),

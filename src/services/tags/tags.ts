@@ -1,7 +1,5 @@
-import { selectPatientTagIds, selectTags } from '../../db/queries/tags';
-import { isInList } from '../../db/conditions';
-import { ENTITY_TABLES } from '../../db/entities';
-import { insertRecord, updateRecords } from '../../db/records';
+import { selectPatientTagIds, selectTags, updateTag } from '../../db/queries/tags';
+import { insertRecord } from '../../db/records';
 import {
   createTagNameSchema,
   findTagById,
@@ -34,10 +32,7 @@ export async function addTag(context: ServiceContext, kind: TagKind, input: stri
   return context.database.runTransaction(async (transaction) => {
     const tags = await selectTags(transaction, kind);
     const existingTag = findTagByName(tags, name);
-    if (existingTag?.archived) {
-      const condition = isInList(ENTITY_TABLES[kind].id, existingTag.ids);
-      await updateRecords(transaction, kind, condition, { archived: false });
-    }
+    if (existingTag?.archived) await updateTag(transaction, kind, existingTag, { archived: false });
     if (existingTag) return existingTag.id;
     const id = context.platform.crypto.createUuid();
     const sortOrder = Math.max(0, ...tags.map((tag) => tag.sortOrder)) + 1;

@@ -4,7 +4,7 @@ import { selectMediaItem } from '../../db/queries/mediaItems';
 import { getPatient } from '../patients/patients';
 import { getPlan } from '../subscription/plan';
 import { getTimeline } from '../visits/visits';
-import { moveToTrash, restoreFromTrash } from './trash';
+import { listTrashEntries, moveToTrash, restoreFromTrash, restoreWholeTrash } from './trash';
 
 const createItemTarget = (item) => ({ type: 'mediaItem', id: item.id });
 const createPatientTarget = (item) => ({ type: 'patient', id: item.patientId });
@@ -110,4 +110,47 @@ it('refuses to trash several items at once on the free tier', async () => {
   await expect(moveToTrash(context, photos.map(createItemTarget))).rejects.toMatchObject({
     code: 'subscription-required',
   });
+});
+
+it('lists a patient as one entry, apart from a photo that was trashed earlier', async () => {
+  const context = await createTestContext();
+  const [earlierPhoto, photo] = await createTestPhotos(context, 3);
+  await moveToTrash(context, [createItemTarget(earlierPhoto)]);
+  context.platform.clock.advanceTime(1000);
+  await moveToTrash(context, [createPatientTarget(photo)]);
+
+  expect(await listTrashEntries(context, 10)).toMatchObject([
+    { type: 'patient', patientName: 'Chiara Bellini', itemCount: 2 },
+    { type: 'mediaItem', id: earlierPhoto.id, date: '2027-01-11', item: { thumbUri: earlierPhoto.thumbUri } },
+  ]);
+});
+
+it('lists a visit as one entry with its item count', async () => {
+  const context = await createTestContext();
+  const [photo] = await createTestPhotos(context, 2);
+
+  await moveToTrash(context, [{ type: 'visit', id: photo.visitId }]);
+
+  expect(await listTrashEntries(context, 10)).toMatchObject([{ type: 'visit', itemCount: 2 }]);
+});
+
+it('leaves a trashed patient with a live photo out of the trash', async () => {
+  const context = await createTestContext();
+  const photo = await createTestPhoto(context);
+  await moveToTrash(context, [createPatientTarget(photo)]);
+
+  await createTestPhoto(context, { patientId: photo.patientId });
+
+  expect(await listTrashEntries(context, 10)).toMatchObject([{ type: 'visit', id: photo.visitId }]);
+});
+
+it('restores the whole trash on the free tier', async () => {
+  const context = await createTestContext();
+  const [earlierPhoto, photo] = await createTestPhotos(context, 3);
+  await moveToTrash(context, [createItemTarget(earlierPhoto)]);
+  await moveToTrash(context, [createPatientTarget(photo)]);
+
+  await restoreWholeTrash(context);
+
+  expect(await listShownIds(context, photo.patientId)).toHaveLength(3);
 });

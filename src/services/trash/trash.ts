@@ -4,10 +4,15 @@ import {
   restoreRecords,
   trashRecords,
 } from '../../db/queries/trash';
-import type { TrashTarget } from '../../models/trash';
+import { selectTrashEntries } from '../../db/queries/trashEntries';
+import type { TrashEntry, TrashTarget } from '../../models/trash';
 import type { ServiceContext } from '../context';
 import { ensureOriginals } from '../media/ensureOriginals';
 import { assertBatchAllowed, assertCapacity, readPlan } from '../subscription/plan';
+
+export function listTrashEntries(context: ServiceContext, limit: number): Promise<TrashEntry[]> {
+  return selectTrashEntries(context.database.reader, limit);
+}
 
 /** Moves the targets and their contents to the trash in one transaction. */
 export function moveToTrash(context: ServiceContext, targets: TrashTarget[]): Promise<void> {
@@ -36,4 +41,9 @@ export async function restoreFromTrash(
     }
     await restoreRecords(transaction, restorePlan);
   });
+}
+
+/** Restores every entry of the trash in one transaction. */
+export async function restoreWholeTrash(context: ServiceContext): Promise<void> {
+  await restoreFromTrash(context, await listTrashEntries(context, Number.MAX_SAFE_INTEGER));
 }
