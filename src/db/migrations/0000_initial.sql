@@ -133,7 +133,7 @@ CREATE TABLE `media_items` (
 --> statement-breakpoint
 CREATE INDEX `media_items_patient` ON `media_items` (`patient_id`,`deleted_at`,`captured_at`);--> statement-breakpoint
 CREATE INDEX `media_items_visit` ON `media_items` (`visit_id`,`deleted_at`);--> statement-breakpoint
-CREATE INDEX `media_items_trash` ON `media_items` (`deletion_batch_id`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX `media_items_trash` ON `media_items` (`retention_started_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `media_items_without_thumbnail` ON `media_items` (`created_at`) WHERE thumb_uri is null and file_uri is not null;--> statement-breakpoint
 CREATE INDEX `media_items_original_download` ON `media_items` (`kind`) WHERE file_uri is null;--> statement-breakpoint
 CREATE INDEX `media_items_thumbnail_download` ON `media_items` (`thumb_uri`) WHERE thumb_uri is null and file_uri is null;--> statement-breakpoint
@@ -154,7 +154,7 @@ CREATE TABLE `patients` (
 	`hides_thumbnails` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `patients_trash` ON `patients` (`deletion_batch_id`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX `patients_trash` ON `patients` (`retention_started_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE TABLE `procedures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -182,7 +182,7 @@ CREATE TABLE `visits` (
 );
 --> statement-breakpoint
 CREATE INDEX `visits_patient` ON `visits` (`patient_id`,`date`);--> statement-breakpoint
-CREATE INDEX `visits_trash` ON `visits` (`deletion_batch_id`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX `visits_trash` ON `visits` (`retention_started_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE TABLE `patient_sections` (
 	`section_index` integer PRIMARY KEY NOT NULL,
 	`patient_count` integer NOT NULL

@@ -9,22 +9,39 @@ import { mediaItems, patients, visits } from '../schema/library';
 type TrashableTable = typeof patients | typeof visits | typeof mediaItems;
 
 function getCommonColumns(table: TrashableTable) {
-  return { id: table.id, retentionStartedAt: sql<number>`${table.retentionStartedAt}`, patientName: patients.displayName };
+  return {
+    id: sql<string>`${table.id}`,
+    retentionStartedAt: sql<number>`${table.retentionStartedAt}`,
+    patientName: patients.displayName,
+  };
 }
 
-function countItemsInBatch(container: typeof patients | typeof visits, containerId: SQLWrapper): SQL<number> {
-  const isInBatch = and(eq(containerId, container.id), eq(mediaItems.deletionBatchId, container.deletionBatchId));
+function countItemsInBatch(
+  container: typeof patients | typeof visits,
+  containerId: SQLWrapper,
+): SQL<number> {
+  const isInBatch = and(
+    eq(containerId, container.id),
+    eq(mediaItems.deletionBatchId, container.deletionBatchId),
+  );
   return sql<number>`(select count(*) from ${mediaItems} where ${isInBatch})`;
 }
 
 /** A row has its own entry unless its container is listed and was deleted together with it. */
-function isListedApartFrom(table: TrashableTable, container: TrashableTable, isContainerShown: SQL): SQL {
+function isListedApartFrom(
+  table: TrashableTable,
+  container: TrashableTable,
+  isContainerShown: SQL,
+): SQL {
   return sql`(${table.deletionBatchId} is not ${container.deletionBatchId} or ${isContainerShown})`;
 }
 
 async function selectPatientEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
   const rows = await queryable
-    .select({ ...getCommonColumns(patients), itemCount: countItemsInBatch(patients, mediaItems.patientId) })
+    .select({
+      ...getCommonColumns(patients),
+      itemCount: countItemsInBatch(patients, mediaItems.patientId),
+    })
     .from(patients)
     .where(and(isNotNull(patients.deletedAt), not(IS_PATIENT_SHOWN)))
     .orderBy(desc(patients.retentionStartedAt))
@@ -34,10 +51,20 @@ async function selectPatientEntries(queryable: Queryable, limit: number): Promis
 
 async function selectVisitEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
   const rows = await queryable
-    .select({ ...getCommonColumns(visits), date: visits.date, itemCount: countItemsInBatch(visits, mediaItems.visitId) })
+    .select({
+      ...getCommonColumns(visits),
+      date: visits.date,
+      itemCount: countItemsInBatch(visits, mediaItems.visitId),
+    })
     .from(visits)
     .leftJoin(patients, eq(patients.id, visits.patientId))
-    .where(and(isNotNull(visits.deletedAt), not(IS_VISIT_SHOWN), isListedApartFrom(visits, patients, IS_PATIENT_SHOWN)))
+    .where(
+      and(
+        isNotNull(visits.deletedAt),
+        not(IS_VISIT_SHOWN),
+        isListedApartFrom(visits, patients, IS_PATIENT_SHOWN),
+      ),
+    )
     .orderBy(desc(visits.retentionStartedAt))
     .limit(limit);
   return rows.map((row) => ({ ...row, type: 'visit', item: null }));
@@ -45,9 +72,14 @@ async function selectVisitEntries(queryable: Queryable, limit: number): Promise<
 
 async function selectItemEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
   const { kind, locationId, rotationDegrees, capturedAt, utcOffsetMinutes } = mediaItems;
-  const thumbUri = sql<string | null>`iif(${patients.hidesThumbnails}, null, ${mediaItems.thumbUri})`;
+  const thumbUri = sql<
+    string | null
+  >`iif(${patients.hidesThumbnails}, null, ${mediaItems.thumbUri})`;
   const rows = await queryable
-    .select({ ...getCommonColumns(mediaItems), item: { kind, locationId, thumbUri, rotationDegrees, capturedAt, utcOffsetMinutes } })
+    .select({
+      ...getCommonColumns(mediaItems),
+      item: { kind, locationId, thumbUri, rotationDegrees, capturedAt, utcOffsetMinutes },
+    })
     .from(mediaItems)
     .leftJoin(visits, eq(visits.id, mediaItems.visitId))
     .leftJoin(patients, eq(patients.id, mediaItems.patientId))
@@ -60,11 +92,19 @@ async function selectItemEntries(queryable: Queryable, limit: number): Promise<T
     )
     .orderBy(desc(mediaItems.retentionStartedAt))
     .limit(limit);
-  return rows.map((row) => ({ ...row, type: 'mediaItem', date: getCaptureDate(row.item), itemCount: 1 }));
+  return rows.map((row) => ({
+    ...row,
+    type: 'mediaItem',
+    date: getCaptureDate(row.item),
+    itemCount: 1,
+  }));
 }
 
 /** Returns the `limit` most recently deleted entries. */
-export async function selectTrashEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
+export async function selectTrashEntries(
+  queryable: Queryable,
+  limit: number,
+): Promise<TrashEntry[]> {
   const entries = await Promise.all([
     selectPatientEntries(queryable, limit),
     selectVisitEntries(queryable, limit),
