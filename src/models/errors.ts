@@ -13,6 +13,10 @@ const USER_MESSAGES = {
   'store-unreachable': 'The store could not be reached. Check your connection and try again.',
   'purchase-cancelled': 'The purchase was cancelled. You have not been charged.',
   'purchase-failed': 'The purchase did not go through. Try again.',
+  'server-unreachable':
+    'The sync server could not be reached. Check the address and your connection.',
+  'sign-in-failed': 'Signing in did not work. Try again.',
+  'wrong-recovery-key': 'This is a recovery key, but not the one for this account.',
   cancelled: 'Cancelled.',
 } as const;
 

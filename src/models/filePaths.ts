@@ -6,6 +6,9 @@ export const TEMPORARY_DIRECTORY = 'tmp';
 /** Holds shared files, which a recipient may read after the share sheet closes. A purge empties it. */
 export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
 
+/** Holds each incomplete download under its media id. */
+export const DOWNLOAD_DIRECTORY = `${TEMPORARY_DIRECTORY}/downloads`;
+
 export function getTemporaryPath(fileName: string): string {
   return `${TEMPORARY_DIRECTORY}/${fileName}`;
 }

@@ -230,8 +230,13 @@ CREATE TABLE `outbox` (
 --> statement-breakpoint
 CREATE INDEX `outbox_queue` ON `outbox` (`refusal_reason`,`entity_type`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
-	`key` text PRIMARY KEY NOT NULL,
-	`value` text
+	`server_url` text NOT NULL,
+	`account_id` text NOT NULL,
+	`email` text,
+	`cursor` text,
+	`checkpoint` text,
+	`is_cleanup_pending` integer DEFAULT false NOT NULL,
+	`rejected_record_count` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `tombstones` (

@@ -1,5 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 
+import { DOWNLOAD_DIRECTORY } from '../../models/filePaths';
 import { isInList } from '../conditions';
 import type { Queryable, Transaction } from '../database';
 import { orphanFiles } from '../schema/device';
@@ -15,8 +16,12 @@ export async function markFileUnindexed(transaction: Transaction, path: string):
 }
 
 /** Marks the originals and thumbnails of the media items that match `condition` for deletion. */
-export async function markMediaFilesPurged(transaction: Transaction, condition: SQL): Promise<void> {
-  for (const column of [mediaItems.fileUri, mediaItems.thumbUri]) {
+export async function markMediaFilesPurged(
+  transaction: Transaction,
+  condition: SQL,
+): Promise<void> {
+  const originalOrDownload = sql`coalesce(${mediaItems.fileUri}, ${DOWNLOAD_DIRECTORY} || '/' || ${mediaItems.id})`;
+  for (const column of [originalOrDownload, mediaItems.thumbUri]) {
     await transaction.run(sql`
       insert or replace into ${orphanFiles} (path, reason)
       select ${column}, 'purged' from ${mediaItems} where ${column} is not null and ${condition}`);
@@ -33,4 +38,9 @@ export async function selectOrphanPaths(
 
 export async function unmarkOrphanFiles(transaction: Transaction, paths: string[]): Promise<void> {
   await transaction.delete(orphanFiles).where(isInList(orphanFiles.path, paths));
+}
+
+export async function isFileMarkedPurged(queryable: Queryable, path: string): Promise<boolean> {
+  const mark = await queryable.select().from(orphanFiles).where(eq(orphanFiles.path, path)).get();
+  return mark?.reason === 'purged';
 }

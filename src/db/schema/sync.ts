@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { MediaKind } from '../../models/media';
 import type { EntityType } from '../entities';
@@ -42,8 +42,16 @@ export const uploadJobs = sqliteTable(
   (table) => [index('upload_jobs_queue').on(table.refusalReason, table.queue)],
 );
 
-/** The fields of `ReplicationState`, one row each. */
+/** One row, once the library is bound to an account. */
 export const syncState = sqliteTable('sync_state', {
-  key: text().primaryKey(),
-  value: text({ mode: 'json' }),
+  serverUrl: text().notNull(),
+  accountId: text().notNull(),
+  email: text(),
+  cursor: text(),
+  /** The newest checkpoint seen. It covers the cursor and every acknowledgement. */
+  checkpoint: text(),
+  /** True from a pulled tombstone or dependent until `onPullApplied` has succeeded. */
+  isCleanupPending: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Pulled records that failed authentication and were ignored. */
+  rejectedRecordCount: integer().notNull().default(0),
 });

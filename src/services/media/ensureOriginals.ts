@@ -1,10 +1,17 @@
-import { selectMediaItems } from '../../db/queries/mediaItems';
+import { selectIdsWithoutOriginal } from '../../db/queries/transfers';
 import { AppError } from '../../models/errors';
 import type { ServiceContext } from '../context';
 
-/** Resolves when the originals are on this device. Rejects with `not-downloaded` otherwise. */
+/** Downloads the originals that are not on this device. Rejects with `not-downloaded` if it cannot. */
 export async function ensureOriginals(context: ServiceContext, mediaIds: string[]): Promise<void> {
-  const items = await selectMediaItems(context.database.reader, mediaIds);
-  const missingItem = items.find((item) => item.fileUri === null);
-  if (missingItem) throw new AppError('not-downloaded', `Media item ${missingItem.id} has no file`);
+  const { reader } = context.database;
+  const missingIds = await selectIdsWithoutOriginal(reader, mediaIds);
+  if (missingIds.length === 0) return;
+
+  const request = context.sync.requestOriginals(missingIds);
+  await request.completion;
+  request.release();
+
+  const [missingId] = await selectIdsWithoutOriginal(reader, missingIds);
+  if (missingId) throw new AppError('not-downloaded', `Media item ${missingId} has no file`);
 }

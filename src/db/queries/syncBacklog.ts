@@ -1,0 +1,136 @@
+/** Reads that describe to the user what sync has yet to do. */
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { SyncBacklog } from '../../models/sync';
+import { isInList } from '../conditions';
+import type { Queryable } from '../database';
+import type { RecordSource } from '../recordCodec';
+import { mediaItems } from '../schema/library';
+
+export interface LibraryContents {
+  patientCount: number;
+  /** Items whose original is on this device. */
+  itemCount: number;
+  /** Items whose original is only in the cloud copy. */
+  missingOriginalCount: number;
+}
+
+export interface QueueEntry {
+  id: string;
+  source: RecordSource;
+  direction: 'upload' | 'download';
+  /** The name of the patient, location or procedure, when there is one. */
+  name: string | null;
+  kind: 'photo' | 'video' | null;
+  byteCount: number | null;
+  thumbUri: string | null;
+  refusalReason: string | null;
+}
+
+async function selectCounts<Name extends string>(
+  queryable: Queryable,
+  queries: Record<Name, SQL>,
+): Promise<Record<Name, number>> {
+  const subqueries = Object.values<SQL>(queries).map((query) => sql`coalesce((${query}), 0)`);
+  const counts = await queryable.get<number[]>(sql`select ${sql.join(subqueries, sql`, `)}`);
+  return Object.fromEntries(
+    Object.keys(queries).map((name, index) => [name, counts[index]]),
+  ) as Record<Name, number>;
+}
+
+const COUNT_MISSING_ORIGINALS = sql`select count(*) from media_items where file_uri is null`;
+
+export function countLibraryContents(queryable: Queryable): Promise<LibraryContents> {
+  return selectCounts(queryable, {
+    patientCount: sql`select count(*) from patients`,
+    itemCount: sql`select count(file_uri) from media_items`,
+    missingOriginalCount: COUNT_MISSING_ORIGINALS,
+  });
+}
+
+/** An upload whose row was refused waits with that row, and is counted with it. */
+export function countSyncBacklog(queryable: Queryable): Promise<SyncBacklog> {
+  return selectCounts(queryable, {
+    recordCount: sql`select count(*) from outbox where refusal_reason is null`,
+    uploadCount: sql`select (select count(*) from upload_jobs where refusal_reason is null)
+      - (select count(*) from outbox cross join upload_jobs on media_id = record_id
+        where outbox.refusal_reason is not null and upload_jobs.refusal_reason is null)`,
+    downloadCount: COUNT_MISSING_ORIGINALS,
+    refusedCount: sql`select count(*) from (select record_id from outbox where refusal_reason is not null
+      union select media_id from upload_jobs where refusal_reason is not null)`,
+    rejectedCount: sql`select rejected_record_count from sync_state`,
+    deferredCount: sql`select count(*) from deferred_records`,
+  });
+}
+
+type EntryRow = [
+  QueueEntry['id'],
+  QueueEntry['source'],
+  QueueEntry['direction'],
+  QueueEntry['refusalReason'],
+  QueueEntry['name'],
+  QueueEntry['kind'],
+  QueueEntry['byteCount'],
+  QueueEntry['thumbUri'],
+];
+
+/** `entries` selects an id, a source, a direction and a refusal reason. */
+async function describeEntries(
+  queryable: Queryable,
+  entries: SQL,
+  limit: number,
+): Promise<QueueEntry[]> {
+  const rows = await queryable.values<EntryRow>(sql`
+    with entry (id, source, direction, refusal_reason) as (${entries} limit ${limit})
+    select entry.*, coalesce(patient.display_name, location.name, procedure.name, series.name),
+      item.kind, item.byte_count, iif(patient.hides_thumbnails, null, item.thumb_uri)
+    from entry
+    left join media_items as item on item.id = entry.id
+    left join visits as visit on visit.id = entry.id
+    left join comparisons as comparison on comparison.id = entry.id
+    left join consents as consent on consent.id = entry.id
+    left join annotations as annotation on annotation.id = entry.id
+    left join media_items as annotated on annotated.id = annotation.media_id
+    left join patients as patient on patient.id = coalesce(item.patient_id, visit.patient_id,
+      comparison.patient_id, consent.patient_id, annotated.patient_id, entry.id)
+    left join locations as location on location.id = entry.id
+    left join procedures as procedure on procedure.id = entry.id
+    left join custom_series as series on series.id = entry.id`);
+  return rows.map(([id, source, direction, refusalReason, name, kind, byteCount, thumbUri]) => ({
+    id,
+    source,
+    direction,
+    refusalReason,
+    name,
+    kind,
+    byteCount,
+    thumbUri,
+  }));
+}
+
+function selectOutgoingEntries(refusalTest: SQL): SQL {
+  return sql`
+    select record_id, coalesce(entity_type, 'tombstone'), 'upload', refusal_reason
+    from outbox where refusal_reason ${refusalTest}
+    union all select media_id, 'mediaItem', 'upload', refusal_reason
+    from upload_jobs where refusal_reason ${refusalTest} and media_id not in (select record_id from outbox)`;
+}
+
+/** Returns up to `limit` entries that wait for Retry, and as many that wait for their turn. */
+export async function selectQueueEntries(
+  queryable: Queryable,
+  failedDownloadIds: readonly string[],
+  limit: number,
+): Promise<{ refused: QueueEntry[]; waiting: QueueEntry[] }> {
+  const hasFailed = isInList(mediaItems.id, failedDownloadIds);
+  const refusedEntries = sql`${selectOutgoingEntries(sql`is not null`)}
+    union all select id, 'mediaItem', 'download', 'download_damaged'
+    from media_items where file_uri is null and ${hasFailed}`;
+  const waitingEntries = sql`${selectOutgoingEntries(sql`is null`)}
+    union all select id, 'mediaItem', 'download', null
+    from media_items where file_uri is null and not ${hasFailed}`;
+  return {
+    refused: await describeEntries(queryable, refusedEntries, limit),
+    waiting: await describeEntries(queryable, waitingEntries, limit),
+  };
+}
