@@ -8,3 +8,4 @@ export { expect, test } from './fixtures';
 export { dragPointer, dragWithin, getBounds, getPoint } from './gestures';
 export { waitUntilSettled } from './settling';
 export { VIEWPORTS } from './viewports';
+export { countCommits, installCommitCounter } from './reactCommits';
