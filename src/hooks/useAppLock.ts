@@ -1,4 +1,5 @@
 import { createContext, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { isLockedAtLaunch, isLockedOnResume, recordBackgroundTime } from '../services/lock/lock';
 import { useServices } from './useServices';
@@ -30,7 +31,8 @@ export function useAppLock(): AppLock {
   }, [context]);
 
   useEffect(() => {
-    if (isLockEnabled !== undefined) void context.platform.screenPrivacy.setProtectionEnabled(isLockEnabled);
+    if (isLockEnabled !== undefined)
+      void context.platform.screenPrivacy.setProtectionEnabled(isLockEnabled);
   }, [context, isLockEnabled]);
 
   useEffect(() => {
@@ -42,7 +44,10 @@ export function useAppLock(): AppLock {
     async function handleReturn(): Promise<void> {
       const endedAbsence = absence;
       absence = null;
-      if (endedAbsence && (await isLockedOnResume(context, endedAbsence.wasSystemPromptOpen).catch(() => true))) {
+      if (
+        endedAbsence &&
+        (await isLockedOnResume(context, endedAbsence.wasSystemPromptOpen).catch(() => true))
+      ) {
         setStatus('locked');
       }
       setIsAway(lifecycle.getState() !== 'active');
@@ -52,7 +57,8 @@ export function useAppLock(): AppLock {
       if (state === 'active') return void handleReturn();
       setIsAway(true);
       if (state === 'background' && !absence) {
-        absence = { wasSystemPromptOpen: lifecycle.isSystemPromptOpen() };
+        // A prompt never sends an iOS app to the background: there, the user has really left.
+        absence = { wasSystemPromptOpen: Platform.OS !== 'ios' && lifecycle.isSystemPromptOpen() };
         // After a failure the stored time is older or missing, which can only lock sooner.
         recordBackgroundTime(context).catch(() => undefined);
       }

@@ -1,17 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useServices } from '../../hooks/useServices';
 import { getUserMessage } from '../../models/errors';
 import { createTagNameSchema, type Tag, type TagKind } from '../../models/tags';
 import { renameTag } from '../../services/tags/editTags';
 import { addTag } from '../../services/tags/tags';
-import { confirmDiscardChanges } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 
 interface TagNameSheetProps {
@@ -23,30 +21,39 @@ interface TagNameSheetProps {
 
 export function TagNameSheet({ kind, tag, onClose }: TagNameSheetProps): ReactElement {
   const context = useServices();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(z.object({ name: createTagNameSchema(kind) })),
-    defaultValues: { name: tag?.name ?? '' },
+  const { form, closeForm, cancelForm } = useDraftForm({
+    draftKey: `${kind}:${tag?.id ?? 'new'}`,
+    schema: z.object({ name: createTagNameSchema(kind) }),
+    initialValues: { name: tag?.name ?? '' },
+    onClose,
   });
-  const { isDirty } = formState;
+  const { control, handleSubmit, setError } = form;
 
   const saveName = handleSubmit(async ({ name }) => {
     try {
       await (tag ? renameTag(context, kind, tag.id, name) : addTag(context, kind, name));
-      onClose();
+      closeForm();
       showToast({ kind: 'success', message: `“${name}” saved` });
     } catch (error) {
       setError('name', { message: getUserMessage(error) });
     }
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
-    <Sheet title={`${tag ? 'Rename' : 'New'} ${kind}`} onClose={requestClose} action={{ label: 'Done', onPress: () => saveName() }}>
+    <Sheet
+      title={`${tag ? 'Rename' : 'New'} ${kind}`}
+      onClose={cancelForm}
+      action={{ label: 'Done', onPress: () => saveName() }}
+    >
       <ListGroup footer={tag ? 'Earlier photos show the new name too.' : undefined}>
-        <FormTextField control={control} name="name" label="Name" autoFocus returnKeyType="done" onSubmitEditing={() => saveName()} />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={() => saveName()}
+        />
       </ListGroup>
     </Sheet>
   );
