@@ -46,7 +46,7 @@ export function PatientRecord({
 }: PatientRecordProps): ReactElement {
   const navigation = useNavigation();
   const { isTablet } = useLayout();
-  const { data: plan } = usePlan();
+  const plan = usePlan();
   const scrollOffset = useSharedValue(0);
   const [tab, setTab] = useState<Tab>('visits');
   const [filter, setFilter] = useState<MediaFilter>({});
@@ -71,8 +71,10 @@ export function PatientRecord({
     setFilter({});
   }
 
-  function startSelecting(): void {
-    if (!plan?.isSubscribed) return openPaywall('batch');
+  async function startSelecting(): Promise<void> {
+    // A subscription expires without a commit, so the cached plan can be outdated.
+    const { data: currentPlan } = await plan.refetch({ throwOnError: true });
+    if (!currentPlan?.isSubscribed) return openPaywall('batch');
     showTab('visits');
     selection.startSelecting();
   }
