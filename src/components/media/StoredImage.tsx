@@ -14,7 +14,7 @@ export function StoredImage({ path, ...imageProps }: StoredImageProps): ReactEle
   return (
     <Image
       accessible={false}
-      alt=""
+      accessibilityLabel=""
       {...imageProps}
       source={{ uri: files.getUri(path) }}
       recyclingKey={path}
