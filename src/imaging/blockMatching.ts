@@ -1,4 +1,5 @@
 import type { Point, SimilarityTransform } from '../models/geometry';
+import { invertTransform, transformPoint } from '../models/transform';
 import type { Grid, Plane } from './plane';
 import { normalizePoint, warpPlane } from './plane';
 import type { PyramidPair } from './pyramid';
@@ -12,7 +13,6 @@ import {
   createSignMap,
   createTiles,
 } from './signTiles';
-import { invertTransform, transformPoint } from './similarity';
 
 export interface BlockMatch {
   /** Center of the block in B, in normalized coordinates. */

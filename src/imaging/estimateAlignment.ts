@@ -1,11 +1,11 @@
 import type { SimilarityTransform } from '../models/geometry';
+import { createTransform } from '../models/transform';
 import { findTransform } from './findTransform';
 import type { RgbaImage } from './luminance';
 import { getImageGrid } from './luminance';
 import { buildPyramid } from './pyramid';
 import type { Task } from './scheduler';
 import { runTask } from './scheduler';
-import { createTransform } from './similarity';
 
 export type { RgbaImage };
 

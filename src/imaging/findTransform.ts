@@ -1,4 +1,5 @@
 import type { SimilarityTransform } from '../models/geometry';
+import { convertToRadians } from '../models/transform';
 import { measureEvidence } from './evidence';
 import { preferSurroundingSkin } from './lesionCheck';
 import type { PyramidPair } from './pyramid';
@@ -8,20 +9,18 @@ import type { SearchRange } from './search';
 import { searchTransforms } from './search';
 import { verifyTransform } from './verification';
 
-const DEGREE = Math.PI / 180;
-
 /** Tried in order until one gives a confident match, so that a typical pair costs only the first. */
 const SEARCH_RANGES: SearchRange[] = [
   // A retake framed by eye.
-  { resolution: 36, maxScale: 1.45, maxRotation: 22 * DEGREE, maxShift: 0.22 },
+  { resolution: 36, maxScale: 1.45, maxRotation: convertToRadians(22), maxShift: 0.22 },
   // Looser framing, and skin whose only texture is fine.
-  { resolution: 55, maxScale: 1.75, maxRotation: 36 * DEGREE, maxShift: 0.27 },
+  { resolution: 55, maxScale: 1.75, maxRotation: convertToRadians(36), maxShift: 0.27 },
   // A device held sideways or upside down.
-  { resolution: 36, maxScale: 1.45, maxRotation: 180 * DEGREE, maxShift: 0.24 },
+  { resolution: 36, maxScale: 1.45, maxRotation: convertToRadians(180), maxShift: 0.24 },
 ];
 
-/** Over twice what unrelated pairs and fits to a resized lesion reach, so no further check is needed. */
-const DECISIVE_SURROUNDING_EVIDENCE = 1.2;
+/** About twice what unrelated pairs and fits to a resized lesion reach, so no further check is needed. */
+const DECISIVE_SURROUNDING_EVIDENCE = 0.9;
 
 /** A fit to a resized lesion has more evidence than this; a chance fit has less. */
 const MIN_LESION_EVIDENCE = 0.8;

@@ -1,10 +1,10 @@
 import type { SimilarityTransform } from '../models/geometry';
+import { createTransform, invertTransform, transformPoint } from '../models/transform';
 import type { Evidence } from './evidence';
 import { LESION_RADIUS, measureEvidence } from './evidence';
 import type { PyramidPair } from './pyramid';
 import { FINAL_STAGE, refineCandidates, refineTransform } from './refinement';
 import type { Task } from './scheduler';
-import { createTransform, invertTransform, transformPoint } from './similarity';
 import { isWithinRadius } from './votes';
 
 /** From half to twice the size, in steps that the first refinement stage can bridge. */

@@ -1,5 +1,5 @@
 import type { Point, SimilarityTransform, Size } from '../models/geometry';
-import { transformPoint } from './similarity';
+import { transformPoint } from '../models/transform';
 
 /**
  * A pixel grid over normalized coordinates, in which the image center is the origin and the image
@@ -15,8 +15,6 @@ export interface Grid extends Size {
 export interface Plane extends Grid {
   values: Int16Array;
 }
-
-export const IDENTITY: SimilarityTransform = { scale: 1, rotation: 0, tx: 0, ty: 0 };
 
 /** Sampling positions are 16.16 fixed-point numbers. */
 const FIXED_POINT_ONE = 1 << 16;

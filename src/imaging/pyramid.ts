@@ -1,8 +1,9 @@
+import { IDENTITY_TRANSFORM } from '../models/transform';
 import { blurPlane, computeLaplacian } from './filters';
 import type { RgbaImage } from './luminance';
 import { reduceToLuminance } from './luminance';
 import type { Plane } from './plane';
-import { IDENTITY, rescaleGrid, warpPlane } from './plane';
+import { rescaleGrid, warpPlane } from './plane';
 import type { Task } from './scheduler';
 
 /** Resolution of a 256 × 192 image, which is what the phone decodes. */
@@ -30,7 +31,7 @@ export function* buildPyramid(image: RgbaImage): Task<Pyramid> {
     const resolution = luminance.pixelsPerUnit / LEVEL_RATIO;
     if (resolution < COARSEST_RESOLUTION) return pyramid;
     yield;
-    luminance = warpPlane(blurred, rescaleGrid(blurred, resolution), IDENTITY);
+    luminance = warpPlane(blurred, rescaleGrid(blurred, resolution), IDENTITY_TRANSFORM);
     yield;
   }
 }

@@ -1,11 +1,12 @@
 import type { Point, SimilarityTransform } from '../models/geometry';
 import { clampValue } from '../models/geometry';
+import { transformPoint } from '../models/transform';
 import type { BlockMatch, BlockSettings } from './blockMatching';
 import { matchBlocks } from './blockMatching';
 import type { PyramidPair } from './pyramid';
 import type { Task } from './scheduler';
 import type { Candidate } from './search';
-import { fitSimilarity, transformPoint } from './similarity';
+import { fitSimilarity } from './fitSimilarity';
 import { findStrongestCluster, isWithinRadius, sumVotes } from './votes';
 
 export interface Stage extends BlockSettings {
@@ -23,9 +24,9 @@ export const FINAL_STAGE: Stage = { resolution: 111, blockSize: 16, radius: 4, t
 
 /** Each stage refines the best candidates of the one before, half an octave finer. */
 const STAGES = [
-  { candidateCount: 12, resolution: 55, blockSize: 16, radius: 3, tolerance: 0.025 },
-  { candidateCount: 4, resolution: 78, blockSize: 16, radius: 3, tolerance: 0.018 },
-  { candidateCount: 2, ...FINAL_STAGE },
+  { candidateCount: 24, resolution: 55, blockSize: 16, radius: 3, tolerance: 0.025 },
+  { candidateCount: 8, resolution: 78, blockSize: 16, radius: 3, tolerance: 0.018 },
+  { candidateCount: 3, ...FINAL_STAGE },
 ];
 
 /** The fit starts lenient, so that blocks far from the initial transform can still attract it. */

@@ -1,6 +1,7 @@
 import type { SimilarityTransform } from '../models/geometry';
+import { IDENTITY_TRANSFORM, invertTransform } from '../models/transform';
 import type { Grid, Plane } from './plane';
-import { createGrid, IDENTITY, normalizePoint, rescaleGrid, warpPlane } from './plane';
+import { createGrid, normalizePoint, rescaleGrid, warpPlane } from './plane';
 import type { Pyramid, PyramidPair } from './pyramid';
 import { selectBand } from './pyramid';
 import type { Task } from './scheduler';
@@ -14,7 +15,6 @@ import {
   TILE_HEIGHT,
   TILE_WIDTH,
 } from './signTiles';
-import { invertTransform } from './similarity';
 
 /** A transform in normalized coordinates. Scores are comparable only within one stage. */
 export interface Candidate {
@@ -53,7 +53,10 @@ function listSteps(step: number, limit: number): number[] {
 }
 
 function createTemplate(band: Plane, grid: Grid, rotation: number, mapWidth: number): Template {
-  const tiles = createTiles(warpPlane(band, grid, { ...IDENTITY, rotation: -rotation }), mapWidth);
+  const tiles = createTiles(
+    warpPlane(band, grid, { ...IDENTITY_TRANSFORM, rotation: -rotation }),
+    mapWidth,
+  );
   const screeningTiles = tiles.filter((_, index) => index % SCREENING_STRIDE === 0);
   return {
     rotation,
@@ -140,7 +143,10 @@ function* searchNarrowInWide(
   const candidates: Candidate[] = [];
   for (const zoom of zooms) {
     const grid = { ...mapGrid, pixelsPerUnit: resolution * zoom };
-    const map = createSignMap(warpPlane(selectBand(wide, grid.pixelsPerUnit), grid, IDENTITY), 0);
+    const map = createSignMap(
+      warpPlane(selectBand(wide, grid.pixelsPerUnit), grid, IDENTITY_TRANSFORM),
+      0,
+    );
     const positions = listPositions(
       Math.ceil(range.maxShift * resolution * Math.sqrt(zoom)),
       margin,

@@ -1,38 +1,10 @@
 import type { Point, SimilarityTransform } from '../models/geometry';
+import { createTransform } from '../models/transform';
 
-export interface Correspondence {
+interface Correspondence {
   from: Point;
   to: Point;
   weight: number;
-}
-
-export function transformPoint(transform: SimilarityTransform, point: Point): Point {
-  const cosine = transform.scale * Math.cos(transform.rotation);
-  const sine = transform.scale * Math.sin(transform.rotation);
-  return {
-    x: cosine * point.x - sine * point.y + transform.tx,
-    y: sine * point.x + cosine * point.y + transform.ty,
-  };
-}
-
-/** Returns the transform with the given `scale` and `rotation` that maps `from` onto `to`. */
-export function createTransform(
-  scale: number,
-  rotation: number,
-  from: Point,
-  to: Point,
-): SimilarityTransform {
-  const mapped = transformPoint({ scale, rotation, tx: 0, ty: 0 }, from);
-  return { scale, rotation, tx: to.x - mapped.x, ty: to.y - mapped.y };
-}
-
-export function invertTransform({
-  scale,
-  rotation,
-  tx,
-  ty,
-}: SimilarityTransform): SimilarityTransform {
-  return createTransform(1 / scale, -rotation, { x: tx, y: ty }, { x: 0, y: 0 });
 }
 
 /** Weighted least squares. Requires two distinct points with a positive weight. */
