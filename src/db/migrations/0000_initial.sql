@@ -120,6 +120,7 @@ CREATE TABLE `media_items` (
 	`utc_offset_minutes` integer NOT NULL,
 	`byte_count` integer NOT NULL,
 	`content_hash` text NOT NULL,
+	`source_hash` text,
 	`rotation_degrees` integer DEFAULT 0 NOT NULL,
 	`reference_media_id` text,
 	`guide` text DEFAULT 'none' NOT NULL,

@@ -77,6 +77,8 @@ export const mediaItems = sqliteTable(
     utcOffsetMinutes: integer().notNull(),
     byteCount: integer().notNull(),
     contentHash: text().notNull(),
+    /** The `contentHash` of the file that an item was imported from. */
+    sourceHash: text(),
     rotationDegrees: integer().$type<RotationDegrees>().notNull().default(0),
     referenceMediaId: text(),
     guide: text().$type<Guide>().notNull().default('none'),

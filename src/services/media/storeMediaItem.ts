@@ -19,12 +19,18 @@ type OptionalField =
   'durationSec' | 'referenceMediaId' | 'guide' | 'cameraFacing' | 'flashMode' | 'viewName';
 
 export interface NewMediaItem
-  extends Pick<MediaItem, RequiredField>, Partial<Pick<MediaItem, OptionalField>>, CaptureTime, Size {
+  extends
+    Pick<MediaItem, RequiredField>,
+    Partial<Pick<MediaItem, OptionalField>>,
+    CaptureTime,
+    Size {
   /** The finished file. It is moved into the library, and stays here after a failure. */
   temporaryPath: string;
   visit: VisitChoice;
   /** Computed from the file when omitted. */
   fingerprint?: FileFingerprint;
+  /** The `contentHash` of an imported file before it was converted. */
+  sourceHash?: string;
   /** A recording that started under the free cap is saved even if the cap is reached meanwhile. */
   isExemptFromCap?: boolean;
 }
