@@ -3,6 +3,7 @@ import { getTableColumns, type Column } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { recordIdSchema } from '../../protocol/records';
+import { LAYER_TYPES } from '../models/annotation';
 import { GUIDES, MIME_TYPES_BY_EXTENSION } from '../models/media';
 import { ENTITY_TABLES, type EntityType } from './entities';
 
@@ -19,7 +20,7 @@ const pointSchema = z.looseObject({ x: z.number(), y: z.number() });
 const pointPairSchema = z.tuple([pointSchema, pointSchema]);
 
 const layerSchema = z.looseObject({
-  type: z.enum(['pen', 'arrow', 'circle', 'text', 'ruler', 'outline', 'redaction']),
+  type: z.enum(LAYER_TYPES),
   points: z.array(pointSchema),
   color: z.string(),
   width: z.number(),

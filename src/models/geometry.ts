@@ -44,3 +44,13 @@ export function getDisplayedSize(image: Size & { rotationDegrees: RotationDegree
     ? { width: image.width, height: image.height }
     : { width: image.height, height: image.width };
 }
+
+/** Returns the smallest upright rectangle that contains `points`, which must not be empty. */
+export function getBoundingBox(points: Point[]): Rectangle {
+  'worklet';
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
