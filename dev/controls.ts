@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import type { LifecycleState, SqlValue } from '../src/platform/types';
 import type { ServiceContext } from '../src/services/context';
-import { updateSettings } from '../src/services/settings';
+import { refreshEntitlement } from '../src/services/subscription/billing';
 import type { Simulation } from './browser/simulation';
 import type { DevEnvironment } from './environment';
 import type { BillingOutcome } from './fakeBilling';
@@ -92,11 +92,7 @@ export function createDevControls({
       if (state === 'lapsed') {
         billing.lapseSubscription();
       }
-      const context = getContext();
-      const checkedAt = context.platform.clock.getTime();
-      await updateSettings(context, {
-        entitlement: { ...(await billing.getEntitlement()), checkedAt },
-      });
+      await refreshEntitlement(getContext());
     },
     getServerFault: async () =>
       (await syncServer.get<{ fault: SyncFault }>('/dev/fault')).data.fault,
