@@ -30,7 +30,7 @@ function PatientIdentity({
   const details = formatPatientDetails(patient, useToday());
   const textClassName = clsx('max-w-full', isCentred && 'text-center');
   return (
-    <View className={isCentred ? 'items-center' : 'flex-1 items-start'}>
+    <View className={isCentred ? 'w-full items-center' : 'flex-1 items-start'}>
       <Text
         role="heading"
         variant="title1"

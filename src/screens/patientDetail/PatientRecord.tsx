@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../components/buttons/Button';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
@@ -58,6 +58,10 @@ export function PatientRecord({
   const selection = useMediaSelection(filteredVisits);
   const hasItems = visits.some((visit) => visit.items.length > 0);
   useAndroidBack(selection.isActive, selection.stopSelecting);
+
+  function handleScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }): void {
+    scrollOffset.set(nativeEvent.contentOffset.y);
+  }
 
   function showTab(nextTab: Tab): void {
     if (nextTab === tab) return;
@@ -137,7 +141,7 @@ export function PatientRecord({
           visits={filteredVisits}
           firstVisitDate={timeline.data?.firstVisitDate}
           selection={selection}
-          scrollOffset={scrollOffset}
+          onScroll={handleScroll}
           header={header}
           placeholder={
             <TimelinePlaceholder

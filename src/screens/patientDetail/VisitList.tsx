@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTagNames } from '../../hooks/useTags';
 import type { CalendarDate } from '../../models/dates';
@@ -24,10 +23,10 @@ interface VisitListProps {
   visits: TimelineVisit[];
   firstVisitDate: CalendarDate | undefined;
   selection: MediaSelection;
-  scrollOffset: SharedValue<number>;
   header: ReactElement;
   /** Shown when `visits` is empty. */
   placeholder: ReactElement;
+  onScroll: ScrollViewProps['onScroll'];
   onOpenItem: (mediaId: string) => void;
   onOpenSheet: (sheet: DetailSheet) => void;
 }
@@ -37,9 +36,9 @@ export function VisitList({
   visits,
   firstVisitDate,
   selection,
-  scrollOffset,
   header,
   placeholder,
+  onScroll,
   onOpenItem,
   onOpenSheet,
 }: VisitListProps): ReactElement {
@@ -101,7 +100,7 @@ export function VisitList({
       ListHeaderComponent={header}
       ListEmptyComponent={<View style={{ paddingHorizontal: margin }}>{placeholder}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
-      onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+      onScroll={onScroll}
       contentContainerStyle={{ paddingBottom: insets.bottom + BOTTOM_CLEARANCE }}
     />
   );

@@ -1,12 +1,27 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { AppMark } from '../../components/brand/AppMark';
 import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/text/Text';
 import { useLayout } from '../../theme/useLayout';
 import { PatientDetail } from '../patientDetail/PatientDetail';
 import { PatientFormSheet } from './PatientFormSheet';
 import { PatientSidebar } from './PatientSidebar';
+
+function WelcomePane(): ReactElement {
+  return (
+    <View className="flex-1 items-center justify-center gap-1.5 px-8">
+      <AppMark size={88} />
+      <Text role="heading" variant="title2" className="mt-5 text-center">
+        The same view, every visit
+      </Text>
+      <Text variant="subhead" tone="secondary" className="max-w-[340px] text-center">
+        Add or choose a patient to see their visits, take photos and compare them.
+      </Text>
+    </View>
+  );
+}
 
 interface PatientBrowserProps {
   patientId: string | null;
@@ -44,11 +59,7 @@ export function PatientBrowser({
           {patientId ? (
             <PatientDetail key={patientId} patientId={patientId} onClose={onDeselect} />
           ) : (
-            <EmptyState
-              icon="photos"
-              title="The same view, every visit"
-              message="Add or choose a patient to see their visits, take photos and compare them."
-            />
+            <WelcomePane />
           )}
         </Screen>
       )}

@@ -20,6 +20,7 @@ import type { PatientListState } from './usePatientList';
 
 /** A shorter list fits on one screen. */
 const MIN_INDEXED_PATIENT_COUNT = 6;
+const INDEX_CLEARANCE = 16;
 
 /** Reports rows at once, so the window follows a fast scroll. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
@@ -110,6 +111,7 @@ export function PatientList({
     );
   }
 
+  const hasIndex = !!sections?.length && patientCount >= MIN_INDEXED_PATIENT_COUNT;
   return (
     <View className="flex-1">
       <FlashList
@@ -126,16 +128,17 @@ export function PatientList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        contentContainerStyle={{
+          paddingBottom: insets.bottom,
+          paddingRight: hasIndex ? INDEX_CLEARANCE : 0,
+        }}
         ListFooterComponent={
           <Text variant="footnote" tone="secondary" className="py-5 text-center">
             {formatCount(patientCount, 'patient')}
           </Text>
         }
       />
-      {!!sections?.length && patientCount >= MIN_INDEXED_PATIENT_COUNT && (
-        <AlphabetIndex sections={sections} onJump={jumpToSection} />
-      )}
+      {hasIndex && <AlphabetIndex sections={sections} onJump={jumpToSection} />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from '../../components/text/Text';
 import type { PatientSummary } from '../../models/patientList';
 
 const THUMBNAIL_SIZE = { width: 44, height: 44 };
-const ROW_CLASS_NAME = 'ml-2 mr-6 min-h-[62px] flex-row items-center gap-3 rounded-input p-2';
+const ROW_CLASS_NAME = 'mx-2 min-h-[62px] flex-row items-center gap-3 rounded-input p-2';
 
 interface PatientRowProps {
   patient: PatientSummary;
