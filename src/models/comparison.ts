@@ -108,17 +108,22 @@ export function formatInterval({ a, b }: Pair<CaptureTime>): string {
 
 export interface PhotoCaption {
   title: 'Before' | 'After';
+  date: string;
+  /** The date and, for B, its interval from A. */
   detail: string;
 }
 
 /** The earlier photo is "Before" on whichever side it is. */
 export function getCaptions(photos: Pair<CaptureTime>): Pair<PhotoCaption> {
   const isInOrder = photos.a.capturedAt <= photos.b.capturedAt;
+  const dateOfA = formatDate(getCaptureDate(photos.a));
+  const dateOfB = formatDate(getCaptureDate(photos.b));
   return {
-    a: { title: isInOrder ? 'Before' : 'After', detail: formatDate(getCaptureDate(photos.a)) },
+    a: { title: isInOrder ? 'Before' : 'After', date: dateOfA, detail: dateOfA },
     b: {
       title: isInOrder ? 'After' : 'Before',
-      detail: `${formatDate(getCaptureDate(photos.b))} · ${formatInterval(photos)}`,
+      date: dateOfB,
+      detail: `${dateOfB} · ${formatInterval(photos)}`,
     },
   };
 }

@@ -12,7 +12,9 @@ import {
 /** Between two panes, as a fraction of a pane's extent along the axis on which they are arranged. */
 const PANE_GAP_RATIO = 0.015;
 
-export type Arrangement = Pick<ComparisonView, 'mode' | 'isStacked'>;
+const MIN_STACKING_GAIN = 1.15;
+
+type Arrangement = Pick<ComparisonView, 'mode' | 'isStacked'>;
 
 export interface ComparisonLayout {
   /** Of the whole comparison. */
@@ -64,11 +66,11 @@ export function getComparisonLayout(
   };
 }
 
-/** Returns true when A above B shows larger photos in `bounds` than A beside B. */
+/** Returns true when A above B shows clearly larger photos in `bounds` than A beside B. */
 export function shouldStackPanes(photos: Pair<PhotoGeometry>, bounds: Size): boolean {
   const getPaneWidth = (isStacked: boolean) =>
     getComparisonLayout(photos, { mode: 'side', isStacked }, bounds).paneSize.width;
-  return getPaneWidth(true) > getPaneWidth(false);
+  return getPaneWidth(true) > MIN_STACKING_GAIN * getPaneWidth(false);
 }
 
 type PlacementTransform = [

@@ -12,7 +12,7 @@ import { MAX_FONT_SCALE } from '../../theme/tokens';
 import { Text } from '../text/Text';
 
 /** The badge fades out while its photo's share of the pane falls through this range. */
-const FADE_RANGE = [0.08, 0.22];
+const FADE_RANGE = [0.12, 0.26];
 
 interface CaptionBadgeProps {
   side: Side;
@@ -21,6 +21,7 @@ interface CaptionBadgeProps {
   shareOfA: DerivedValue<number>;
   /** Puts the badge at the right edge. */
   isTrailing: boolean;
+  isCompact: boolean;
 }
 
 export function CaptionBadge({
@@ -28,6 +29,7 @@ export function CaptionBadge({
   caption,
   shareOfA,
   isTrailing,
+  isCompact,
 }: CaptionBadgeProps): ReactElement {
   const fadeStyle = useAnimatedStyle(() => {
     const share = side === 'a' ? shareOfA.get() : 1 - shareOfA.get();
@@ -53,7 +55,7 @@ export function CaptionBadge({
           maxFontSizeMultiplier={MAX_FONT_SCALE.control}
           className={clsx(isTrailing && 'text-right')}
         >
-          {caption.detail}
+          {isCompact ? caption.date : caption.detail}
         </Text>
       </View>
     </Animated.View>

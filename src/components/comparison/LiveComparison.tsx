@@ -29,6 +29,9 @@ import { DividerGrip } from './DividerGrip';
 import { getClipContentStyle, getClipStyle, type PaneStyles } from './paneStyles';
 import type { ComparisonControls } from './useComparisonControls';
 
+/** A narrower pane has no room for the interval beside a second caption. */
+const MIN_DETAILED_PANE_WIDTH = 440;
+
 interface LiveComparisonProps {
   view: Pick<ComparisonView, 'mode' | 'transform' | 'alignPoints' | 'showsAnnotations'>;
   photos: Pair<ComparedPhoto>;
@@ -104,6 +107,7 @@ export function LiveComparison({
                 side={side}
                 caption={captions[side]}
                 shareOfA={shareOfA}
+                isCompact={mode !== 'side' && paneWidth < MIN_DETAILED_PANE_WIDTH}
                 isTrailing={side === 'b' && mode !== 'side'}
               />
             ))}

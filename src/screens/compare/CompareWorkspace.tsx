@@ -115,8 +115,10 @@ export function CompareWorkspace({
         onExport={openExport}
         onSave={draft.saveDraft}
       />
-      <View className={isTablet ? 'flex-1 flex-row gap-4 px-5 pb-5' : 'flex-1 flex-row px-4 pb-3'}>
-        <View className="flex-1 gap-3">
+      <View
+        className={isTablet ? 'flex-1 flex-row gap-4 px-5 pb-6 pt-3' : 'flex-1 flex-row px-4 pb-3'}
+      >
+        <View className={isTablet ? 'flex-1 gap-5' : 'flex-1 gap-3'}>
           {!isSplit && (
             <PairBar {...pickerProps} onPick={setPickedSide} onSwap={draft.swapPhotos} />
           )}

@@ -8,8 +8,13 @@ import { Thumbnail } from '../../components/media/Thumbnail';
 import { Menu } from '../../components/overlays/Menu';
 import { Text } from '../../components/text/Text';
 import { isAligned } from '../../models/alignment';
-import { formatInterval, MODE_NAMES, SIDES, type ComparisonSummary } from '../../models/comparison';
-import { formatDate, getCaptureDate } from '../../models/dates';
+import {
+  formatInterval,
+  getCaptions,
+  MODE_NAMES,
+  SIDES,
+  type ComparisonSummary,
+} from '../../models/comparison';
 
 const THUMBNAIL_GAP = 2;
 const THUMBNAIL_ASPECT_RATIO = 4 / 3;
@@ -34,10 +39,7 @@ export function ComparisonCard({
   const { comparison } = summary;
   const thumbnailWidth = (width - THUMBNAIL_GAP) / 2;
   const thumbnailSize = { width: thumbnailWidth, height: thumbnailWidth / THUMBNAIL_ASPECT_RATIO };
-  const dates = {
-    a: formatDate(getCaptureDate(summary.a)),
-    b: formatDate(getCaptureDate(summary.b)),
-  };
+  const captions = getCaptions(summary);
   const detail = [
     MODE_NAMES[comparison.mode],
     formatInterval(summary),
@@ -49,7 +51,7 @@ export function ComparisonCard({
   return (
     <View className="overflow-hidden rounded-card bg-card" style={{ width }}>
       <Touchable
-        aria-label={`Open comparison, ${title}, ${dates.a} and ${dates.b}, ${detail}`}
+        aria-label={`Open comparison, ${title}, ${captions.a.date} and ${captions.b.date}, ${detail}`}
         onPress={onOpen}
       >
         <View className="flex-row justify-between">
@@ -60,7 +62,11 @@ export function ComparisonCard({
               size={thumbnailSize}
               className="rounded-none"
             >
-              <Badge variant="glass" label={dates[side]} className="absolute bottom-2 left-2" />
+              <Badge
+                variant="glass"
+                label={captions[side].date}
+                className="absolute bottom-2 left-2"
+              />
             </Thumbnail>
           ))}
         </View>
