@@ -9,6 +9,7 @@ import { Text } from '../../components/text/Text';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { PatientSort } from '../../models/patientList';
 import { DEFAULT_SETTINGS } from '../../models/settings';
+import { useIsDark } from '../../theme/ThemeProvider';
 import { BackupReminder } from '../backup/BackupReminder';
 import { SyncChip } from '../sync/SyncChip';
 import { PatientList } from './PatientList';
@@ -33,6 +34,8 @@ export function PatientSidebar({
 }: PatientSidebarProps): ReactElement {
   const navigation = useNavigation();
   const { patientSort } = useSettings().data ?? DEFAULT_SETTINGS;
+  // A shadow outlines a `card` button on the sidebar only in light mode.
+  const buttonVariant = useIsDark() ? 'gray' : 'card';
   const updateSettings = useUpdateSettings();
   const [searchText, setSearchText] = useState('');
   const list = usePatientList(patientSort, searchText);
@@ -51,18 +54,27 @@ export function PatientSidebar({
         <View className="flex-row gap-2.5">
           <IconButton
             icon="settings"
+            variant={buttonVariant}
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
           />
           <IconButton
             icon="trash"
+            variant={buttonVariant}
             label="Trash"
             className="mr-auto"
             onPress={() => navigation.navigate('Trash')}
           />
           {!isLibraryEmpty && (
             <Menu label="Sort by" items={sortItems}>
-              {(openMenu) => <IconButton icon="sort" label="Sort patients" onPress={openMenu} />}
+              {(openMenu) => (
+                <IconButton
+                  icon="sort"
+                  variant={buttonVariant}
+                  label="Sort patients"
+                  onPress={openMenu}
+                />
+              )}
             </Menu>
           )}
           <IconButton icon="add" label="Add patient" variant="filled" onPress={onAddPatient} />
