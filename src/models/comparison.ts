@@ -1,7 +1,8 @@
+import type { AnnotationContent } from './annotation';
 import { countDaysBetween, formatDate, getCaptureDate, type CaptureTime } from './dates';
 import type { Point, SimilarityTransform } from './geometry';
 import { AppError } from './errors';
-import type { Annotation, Comparison, MediaItem } from './records';
+import type { Comparison, MediaItem } from './records';
 import { IDENTITY_TRANSFORM } from './transform';
 import { FULL_VIEWPORT, type Viewport } from './viewport';
 
@@ -53,7 +54,7 @@ export interface ComparisonView extends PairIds, Alignment {
 }
 
 export interface ComparedPhoto extends MediaItem {
-  annotation: Pick<Annotation, 'layers' | 'calibration'> | null;
+  annotation: AnnotationContent | null;
 }
 
 /** What a list of saved comparisons needs. */

@@ -20,6 +20,7 @@ export const ICON_SYMBOLS = {
   copy: ['doc.on.doc', 'content_copy'],
   moveUp: ['arrow.up', 'arrow_upward'],
   moveDown: ['arrow.down', 'arrow_downward'],
+  arrowLeft: ['arrow.left', 'arrow_back'],
   arrowRight: ['arrow.right', 'arrow_forward'],
   externalLink: ['arrow.up.right.square', 'open_in_new'],
   check: ['checkmark', 'check'],

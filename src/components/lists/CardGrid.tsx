@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 
 import { useLayout } from '../../theme/useLayout';
 import { useMeasuredSize } from '../media/useMeasuredSize';
@@ -15,6 +15,7 @@ interface CardGridProps<Item> {
   header: ReactElement;
   /** Shown when `items` is empty. */
   placeholder?: ReactElement;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A virtualized grid with as many equal columns as fit. */
@@ -24,6 +25,7 @@ export function CardGrid<Item>({
   renderCard,
   header,
   placeholder,
+  onScroll,
 }: CardGridProps<Item>): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const sidePadding = useLayout().isTablet ? 24 : 16;
@@ -53,6 +55,7 @@ export function CardGrid<Item>({
     <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         data={rows}
+        onScroll={onScroll}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={items.length === 0 ? placeholder : undefined}

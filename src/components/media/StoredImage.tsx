@@ -15,6 +15,7 @@ export function StoredImage({ path, ...imageProps }: StoredImageProps): ReactEle
     <Image
       accessible={false}
       accessibilityLabel=""
+      draggable={false}
       {...imageProps}
       source={{ uri: files.getUri(path) }}
       recyclingKey={path}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
@@ -17,10 +18,11 @@ interface ComparisonListProps {
   patientId: string;
   /** Scrolls with the list. */
   header: ReactElement;
+  onScroll: ScrollViewProps['onScroll'];
 }
 
 /** A patient's saved comparisons, newest first. */
-export function ComparisonList({ patientId, header }: ComparisonListProps): ReactElement {
+export function ComparisonList({ patientId, header, onScroll }: ComparisonListProps): ReactElement {
   const navigation = useNavigation();
   const comparisons = useComparisons(patientId);
   const deleteComparison = useDeleteComparison();
@@ -75,6 +77,7 @@ export function ComparisonList({ patientId, header }: ComparisonListProps): Reac
       minCardWidth={MIN_CARD_WIDTH}
       renderCard={renderCard}
       header={header}
+      onScroll={onScroll}
       placeholder={renderPlaceholder()}
     />
   );

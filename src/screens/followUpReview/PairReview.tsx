@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { CardGrid } from '../../components/lists/CardGrid';
@@ -68,6 +69,11 @@ export function PairReview({ patientId, patientName, photoPairs }: PairReviewPro
     if (navigation.isFocused()) navigation.goBack();
   });
 
+  async function presentPairs(): Promise<void> {
+    const views = await waitForIncludedViews();
+    if (views) navigation.navigate('Presentation', { content: { kind: 'comparisons', views } });
+  }
+
   function closeEditor(pair: ReviewedPair, alignment: Alignment | null): void {
     if (alignment) decidePair(pair, { alignment, isIncluded: true });
     setAdjustedPair(null);
@@ -106,7 +112,17 @@ export function PairReview({ patientId, patientName, photoPairs }: PairReviewPro
         subtitle={patientName}
         backIcon="close"
         onBack={navigation.goBack}
-        actions={isTablet && actions}
+        actions={
+          <>
+            <IconButton
+              icon="present"
+              label="Present"
+              isDisabled={isSaving}
+              onPress={presentPairs}
+            />
+            {isTablet && actions}
+          </>
+        }
       />
       <CardGrid
         items={pairs}

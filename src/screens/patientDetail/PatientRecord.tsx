@@ -134,7 +134,7 @@ export function PatientRecord({
         )}
       </PatientHeader>
       {tab === 'comparisons' ? (
-        <ComparisonList patientId={patientId} header={header} />
+        <ComparisonList patientId={patientId} header={header} onScroll={handleScroll} />
       ) : (
         <VisitList
           patient={patient}

@@ -31,10 +31,10 @@ import { useAlignSession, type PointId } from './useAlignSession';
 const PANE_GAP = 8;
 
 const NUDGES = [
-  { name: 'left', icon: 'chevronLeft', direction: { x: -1, y: 0 } },
-  { name: 'up', icon: 'chevronUp', direction: { x: 0, y: -1 } },
-  { name: 'down', icon: 'chevronDown', direction: { x: 0, y: 1 } },
-  { name: 'right', icon: 'chevronRight', direction: { x: 1, y: 0 } },
+  { name: 'left', icon: 'arrowLeft', direction: { x: -1, y: 0 } },
+  { name: 'up', icon: 'moveUp', direction: { x: 0, y: -1 } },
+  { name: 'down', icon: 'moveDown', direction: { x: 0, y: 1 } },
+  { name: 'right', icon: 'arrowRight', direction: { x: 1, y: 0 } },
 ] as const;
 
 function splitStage({ width, height }: Size, isStacked: boolean): Size {
@@ -76,7 +76,7 @@ export function AlignEditor({ photos, initialAlignment, onClose }: AlignEditorPr
     <Screen>
       <ScreenHeader
         title="Align"
-        subtitle="Match points 1 and 2 in both photos"
+        subtitle="Drag 1 and 2 onto landmarks"
         backIcon="close"
         onBack={cancelEditing}
         actions={

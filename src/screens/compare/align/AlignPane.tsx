@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { AnnotatedPhoto } from '../../../components/annotation/AnnotatedPhoto';
 import { Badge } from '../../../components/feedback/Badge';
 import { Magnifier } from '../../../components/media/Magnifier';
 import type { ComparedPhoto, Side } from '../../../models/comparison';
 import { formatDate, getCaptureDate } from '../../../models/dates';
-import type { Point, Size } from '../../../models/geometry';
-import { getDisplayTransform } from '../../../models/transform';
+import type { Size } from '../../../models/geometry';
+import { getDisplayTransform, transformPoint } from '../../../models/transform';
 import { PointHandle } from './PointHandle';
 import type { AlignSession, PointId } from './useAlignSession';
 
@@ -32,7 +32,13 @@ export function AlignPane({
   selectedPoint,
   onSelectPoint,
 }: AlignPaneProps): ReactElement {
-  const draggedPosition = useSharedValue<Point | null>(null);
+  const { livePoints } = session;
+  const displayTransform = getDisplayTransform(photo, size);
+  const draggedIndex = useSharedValue<PointId['index'] | null>(null);
+  const draggedPosition = useDerivedValue(() => {
+    const index = draggedIndex.get();
+    return index === null ? null : transformPoint(displayTransform, livePoints.get()[side][index]);
+  });
   const photoProps = { item: photo, annotation: photo.annotation, size, showsAnnotations: false };
   return (
     <View testID={`align-pane-${side}`} style={size}>
@@ -49,8 +55,8 @@ export function AlignPane({
           key={index}
           id={{ side, index }}
           session={session}
-          displayTransform={getDisplayTransform(photo, size)}
-          draggedPosition={draggedPosition}
+          displayTransform={displayTransform}
+          draggedIndex={draggedIndex}
           isSelected={selectedPoint.side === side && selectedPoint.index === index}
           onSelect={onSelectPoint}
         />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -11,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Text } from '../../../components/text/Text';
-import type { Point, SimilarityTransform } from '../../../models/geometry';
+import type { SimilarityTransform } from '../../../models/geometry';
 import { invertTransform, transformPoint } from '../../../models/transform';
 import { SHADOWS } from '../../../theme/tokens';
 import type { AlignSession, PointId } from './useAlignSession';
@@ -34,8 +35,8 @@ interface PointHandleProps {
   session: AlignSession;
   /** Maps pixels of the stored file to the pane. */
   displayTransform: SimilarityTransform;
-  /** Holds the handle's position in the pane while it is dragged. */
-  draggedPosition: SharedValue<Point | null>;
+  /** Holds this point's index while it is dragged. */
+  draggedIndex: SharedValue<PointId['index'] | null>;
   isSelected: boolean;
   onSelect: (id: PointId) => void;
 }
@@ -44,7 +45,7 @@ export function PointHandle({
   id,
   session,
   displayTransform,
-  draggedPosition,
+  draggedIndex,
   isSelected,
   onSelect,
 }: PointHandleProps): ReactElement {
@@ -53,34 +54,33 @@ export function PointHandle({
   const grabOffset = useSharedValue({ x: 0, y: 0 });
   const classes = POINT_CLASSES[id.index];
 
-  function getPosition(): Point {
-    'worklet';
-    return transformPoint(displayTransform, livePoints.get()[id.side][id.index]);
-  }
+  const position = useDerivedValue(() =>
+    transformPoint(displayTransform, livePoints.get()[id.side][id.index]),
+  );
 
   const pan = Gesture.Pan()
     .withTestId(`point-${id.side}-${id.index}`)
     .minDistance(DRAG_THRESHOLD)
     .onBegin((event) => {
-      const { x, y } = getPosition();
+      const { x, y } = position.get();
       grabOffset.set({ x: x - event.absoluteX, y: y - event.absoluteY });
       scheduleOnRN(onSelect, id);
     })
+    .onStart(() => draggedIndex.set(id.index))
     .onUpdate((event) => {
-      const position = {
+      const target = {
         x: event.absoluteX + grabOffset.get().x,
         y: event.absoluteY + grabOffset.get().y,
       };
-      dragPoint(id, transformPoint(invertTransform(displayTransform), position));
-      draggedPosition.set(getPosition());
+      dragPoint(id, transformPoint(invertTransform(displayTransform), target));
     })
     .onEnd(() => {
-      draggedPosition.set(null);
+      draggedIndex.set(null);
       scheduleOnRN(commitPoints, livePoints.get());
     });
 
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = transformPoint(displayTransform, livePoints.get()[id.side][id.index]);
+    const { x, y } = position.get();
     return {
       transform: [{ translateX: x - HANDLE_SIZE / 2 }, { translateY: y - HANDLE_SIZE / 2 }],
     };
