@@ -6,7 +6,7 @@ import { purgeRecords, updateRecords } from '../records';
 import { comparisons, mediaItems, visits } from '../schema/library';
 import { isComparisonOf } from './trash';
 
-export type Assignment = Pick<MediaItem, 'patientId' | 'visitId' | 'locationId' | 'procedureId'>;
+type Assignment = Pick<MediaItem, 'patientId' | 'visitId' | 'locationId' | 'procedureId'>;
 export type MediaReference = Pick<MediaItem, 'id' | 'referenceMediaId'>;
 export type ComparisonRow = typeof comparisons.$inferSelect;
 

@@ -35,7 +35,7 @@ interface LinkChanges {
 }
 
 /** What `undoReassignment` needs: every row as it was before the change. */
-export interface Reassignment extends LinkChanges {
+interface Reassignment extends LinkChanges {
   changeId: string;
   items: MediaItem[];
   targetVisitIds: string[];
