@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { createQueryClient, keepQueriesFresh } from './hooks/queryClient';
 import { useMaintenance } from './hooks/useMaintenance';
 import { ServicesContext } from './hooks/useServices';
+import { useSyncScheduler } from './hooks/useSyncScheduler';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ExportRenderer } from './screens/export/ExportRenderer';
 import { LockGate } from './screens/lock/LockGate';
@@ -11,7 +12,13 @@ import type { ServiceContext } from './services/context';
 
 function LibraryContent(): ReactElement {
   useMaintenance();
-  return (<LockGate><ExportRenderer /><RootNavigator /></LockGate>);
+  useSyncScheduler();
+  return (
+    <LockGate>
+      <ExportRenderer />
+      <RootNavigator />
+    </LockGate>
+  );
 }
 
 /** The app over an open library. */

@@ -1,6 +1,7 @@
 /** Reads that describe to the user what sync has yet to do. */
 import { sql, type SQL } from 'drizzle-orm';
 
+import type { RotationDegrees } from '../../models/geometry';
 import type { SyncBacklog } from '../../models/sync';
 import { isInList } from '../conditions';
 import type { Queryable } from '../database';
@@ -24,6 +25,7 @@ export interface QueueEntry {
   kind: 'photo' | 'video' | null;
   byteCount: number | null;
   thumbUri: string | null;
+  rotationDegrees: RotationDegrees | null;
   refusalReason: string | null;
 }
 
@@ -63,27 +65,24 @@ export function countSyncBacklog(queryable: Queryable): Promise<SyncBacklog> {
   });
 }
 
-type EntryRow = [
-  QueueEntry['id'],
-  QueueEntry['source'],
-  QueueEntry['direction'],
-  QueueEntry['refusalReason'],
-  QueueEntry['name'],
-  QueueEntry['kind'],
-  QueueEntry['byteCount'],
-  QueueEntry['thumbUri'],
-];
+export interface QueueEntryPage {
+  entries: QueueEntry[];
+  hasMore: boolean;
+}
 
 /** `entries` selects an id, a source, a direction and a refusal reason. */
 async function describeEntries(
   queryable: Queryable,
   entries: SQL,
   limit: number,
-): Promise<QueueEntry[]> {
-  const rows = await queryable.values<EntryRow>(sql`
-    with entry (id, source, direction, refusal_reason) as (${entries} limit ${limit})
-    select entry.*, coalesce(patient.display_name, location.name, procedure.name, series.name),
-      item.kind, item.byte_count, iif(patient.hides_thumbnails, null, item.thumb_uri)
+): Promise<QueueEntryPage> {
+  const rows = await queryable.values<[string]>(sql`
+    with entry (id, source, direction, refusal_reason) as (${entries} limit ${limit + 1})
+    select json_object(
+      'id', entry.id, 'source', source, 'direction', direction, 'refusalReason', refusal_reason,
+      'name', coalesce(patient.display_name, location.name, procedure.name, series.name),
+      'kind', item.kind, 'byteCount', item.byte_count, 'rotationDegrees', item.rotation_degrees,
+      'thumbUri', iif(patient.hides_thumbnails, null, item.thumb_uri))
     from entry
     left join media_items as item on item.id = entry.id
     left join visits as visit on visit.id = entry.id
@@ -96,16 +95,10 @@ async function describeEntries(
     left join locations as location on location.id = entry.id
     left join procedures as procedure on procedure.id = entry.id
     left join custom_series as series on series.id = entry.id`);
-  return rows.map(([id, source, direction, refusalReason, name, kind, byteCount, thumbUri]) => ({
-    id,
-    source,
-    direction,
-    refusalReason,
-    name,
-    kind,
-    byteCount,
-    thumbUri,
-  }));
+  return {
+    entries: rows.slice(0, limit).map(([json]) => JSON.parse(json)),
+    hasMore: rows.length > limit,
+  };
 }
 
 function selectOutgoingEntries(refusalTest: SQL): SQL {
@@ -121,7 +114,7 @@ export async function selectQueueEntries(
   queryable: Queryable,
   failedDownloadIds: readonly string[],
   limit: number,
-): Promise<{ refused: QueueEntry[]; waiting: QueueEntry[] }> {
+): Promise<{ refused: QueueEntryPage; waiting: QueueEntryPage }> {
   const hasFailed = isInList(mediaItems.id, failedDownloadIds);
   const refusedEntries = sql`${selectOutgoingEntries(sql`is not null`)}
     union all select id, 'mediaItem', 'download', 'download_damaged'

@@ -1,4 +1,44 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-// TODO
-export function SyncSettingsGroup(): ReactNode { return null; }
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { useServices } from '../../hooks/useServices';
+import { useSyncConnection, useSyncOverview } from '../../hooks/useSync';
+import { formatLastSync, getStatusAppearance } from './statusAppearance';
+import { SyncSwitchRow } from './SyncSwitchRow';
+
+export function SyncSettingsGroup(): ReactElement {
+  const navigation = useNavigation();
+  const { clock } = useServices().platform;
+  const { data: overview } = useSyncOverview();
+  const hasAccount = Boolean(useSyncConnection().data?.account);
+  const summary =
+    hasAccount && overview
+      ? formatLastSync(overview.lastSyncAt, clock.getTime())
+      : 'See your records on your other devices.';
+
+  return (
+    <ListGroup
+      header="Sync"
+      separatorInset="icon"
+      footer={`${summary} Only your devices can read what is synced.`}
+    >
+      <SyncSwitchRow />
+      {hasAccount && (
+        <ListRow
+          icon="account"
+          title="Account"
+          value={overview && getStatusAppearance(overview.status).label}
+          onPress={() => navigation.navigate('SyncSettings')}
+        />
+      )}
+      <ListRow
+        icon="key"
+        iconColor="orange"
+        title="Recovery key"
+        onPress={() => navigation.navigate('RecoveryKey')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,4 +1,95 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
-// TODO
-export function SyncSettingsScreen(): ReactNode { return null; }
+import { Button } from '../../components/buttons/Button';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { ListSkeleton } from '../../components/feedback/Skeleton';
+import { Page } from '../../components/layout/Page';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { useSyncConnection, useSyncOverview } from '../../hooks/useSync';
+import { IntroHeader } from '../recoveryKey/IntroHeader';
+import { AccountGroups } from './AccountGroups';
+import { SetUpSheet } from './setUp/SetUpSheet';
+import { SyncQueueLists } from './SyncQueueLists';
+import { SyncStatusCard } from './SyncStatusCard';
+import { SyncSwitchRow } from './SyncSwitchRow';
+
+function SyncIntroduction({ onSetUp }: { onSetUp: () => void }): ReactElement {
+  return (
+    <>
+      <IntroHeader
+        icon="cloud"
+        title="Your records on every device"
+        message="Capture on your phone, compare on your tablet. Sync is optional and free."
+      />
+      <ListGroup separatorInset="icon">
+        <ListRow
+          icon="lock"
+          title="Only your devices can read it"
+          subtitle="Names, notes and photos are encrypted before they leave."
+        />
+        <ListRow
+          icon="offline"
+          iconColor="indigo"
+          title="Works without a connection"
+          subtitle="Changes wait on the device and never hold up a capture."
+        />
+        <ListRow
+          icon="server"
+          iconColor="teal"
+          title="Your account, your server"
+          subtitle="Use your clinic’s own server if it has one."
+        />
+      </ListGroup>
+      <Button size="large" label="Set up sync" onPress={onSetUp} />
+    </>
+  );
+}
+
+function SyncSettingsContent({ onSetUp }: { onSetUp: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const overview = useSyncOverview();
+  const connection = useSyncConnection();
+  const failedQuery = [overview, connection].find((query) => query.isError);
+
+  if (failedQuery)
+    return (
+      <ErrorState
+        title="Could not load the sync settings"
+        error={failedQuery.error}
+        onRetry={failedQuery.refetch}
+      />
+    );
+  if (!overview.data || !connection.data) return <ListSkeleton label="Loading the sync settings" />;
+  const { account, isSignedIn } = connection.data;
+  const { backlog } = overview.data;
+  if (!isSignedIn && !backlog) return <SyncIntroduction onSetUp={onSetUp} />;
+  return (
+    <>
+      <SyncStatusCard overview={overview.data} />
+      <ListGroup separatorInset="icon" footer="Only your devices can read what is synced.">
+        <SyncSwitchRow />
+        <ListRow
+          icon="key"
+          iconColor="orange"
+          title="Recovery key"
+          onPress={() => navigation.navigate('RecoveryKey')}
+        />
+      </ListGroup>
+      {isSignedIn && account && <AccountGroups account={account} />}
+      {backlog && <SyncQueueLists backlog={backlog} />}
+    </>
+  );
+}
+
+export function SyncSettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const [isSetUpOpen, setIsSetUpOpen] = useState(false);
+  return (
+    <Page title="Sync" onBack={navigation.goBack}>
+      <SyncSettingsContent onSetUp={() => setIsSetUpOpen(true)} />
+      {isSetUpOpen && <SetUpSheet onClose={() => setIsSetUpOpen(false)} />}
+    </Page>
+  );
+}
