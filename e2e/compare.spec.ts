@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getAnnotationId } from '../src/models/derivedIds';
 import {
   captureScreen,
   countCommits,
@@ -87,6 +88,32 @@ test('shows the default pair in every mode, and changes it from the sidebar', as
 
   await getButton(page, 'Swap A and B').click();
   await expect(page.getByText(/14 days earlier/)).toBeVisible();
+});
+
+test('a redaction stays opaque in overlay mode', async ({ page, dev }) => {
+  await dev.loadSampleData(['Anders Lindqvist']);
+  const layers = [
+    {
+      type: 'redaction',
+      points: [
+        { x: 0, y: 0 },
+        { x: 400, y: 900 },
+      ],
+      color: '#000000',
+      width: 2,
+    },
+  ];
+  const [row] = await dev.executeQuery('select id from media_items order by captured_at desc');
+  const mediaId = String(row?.[0]);
+  await dev.executeQuery(
+    `insert or replace into annotations (id, updated_at, change_id, media_id, layers) values (?, 0, 'test', ?, ?)`,
+    [getAnnotationId(mediaId), mediaId, JSON.stringify(layers)],
+  );
+  await openCompare(page, 'Anders Lindqvist');
+
+  await getButton(page, 'Overlay').click();
+
+  await expect.poll(async () => (await readColorRow(page))[10]).toMatch(/^\D*0\D+0\D+0\b/);
 });
 
 test('zooms both panes together', async ({ page, dev }) => {

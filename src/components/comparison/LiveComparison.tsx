@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
@@ -18,7 +18,6 @@ import {
   shouldStackPanes,
 } from '../../models/comparisonLayout';
 import { clampValue, type Size } from '../../models/geometry';
-import { Badge } from '../feedback/Badge';
 import { PercentLabel } from '../inputs/PercentLabel';
 import { Slider } from '../inputs/Slider';
 import { useZoom } from '../media/useZoom';
@@ -54,7 +53,6 @@ export function LiveComparison({
   const paneWidth = layout.paneSize.width;
   const zoom = useZoom({ containerSize: layout.paneSize, contentSize: layout.paneSize, viewport });
   const captions = getCaptions(photos);
-  const scaleNote = getScaleNote(photos, view);
 
   const shareOfA = useDerivedValue(() => {
     if (mode === 'side') return 0.5;
@@ -107,6 +105,7 @@ export function LiveComparison({
                 side={side}
                 caption={captions[side]}
                 shareOfA={shareOfA}
+                note={side === 'b' ? getScaleNote(photos, view) : null}
                 isCompact={mode !== 'side' && paneWidth < MIN_DETAILED_PANE_WIDTH}
                 isTrailing={side === 'b' && mode !== 'side'}
               />
@@ -115,22 +114,15 @@ export function LiveComparison({
           </View>
         ))}
       </View>
-      <View className="absolute inset-x-3 bottom-3 items-center gap-2" style={styles.controls}>
-        {scaleNote && <Badge variant="glass" icon="info" label={scaleNote} />}
-        {mode === 'overlay' && (
-          <View className="w-full max-w-[340px] flex-row items-center gap-3 rounded-full border border-glass-border bg-glass px-4">
-            <Text variant="footnote" weight="medium" tone="white">
-              Opacity
-            </Text>
-            <Slider value={opacity} label="Opacity" variant="glass" className="flex-1" />
-            <PercentLabel value={opacity} tone="white" />
-          </View>
-        )}
-      </View>
+      {mode === 'overlay' && (
+        <View className="absolute bottom-3 w-[340px] max-w-full flex-row items-center gap-3 rounded-full border border-glass-border bg-glass px-4">
+          <Text variant="footnote" weight="medium" tone="white">
+            Opacity
+          </Text>
+          <Slider value={opacity} label="Opacity" variant="glass" className="flex-1" />
+          <PercentLabel value={opacity} tone="white" />
+        </View>
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { pointerEvents: 'box-none' },
-});

@@ -7,6 +7,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { useComparedPhotos } from '../../hooks/useComparisons';
 import type { ComparisonView } from '../../models/comparison';
 import type { Size } from '../../models/geometry';
+import { DownloadStatus } from '../sync/DownloadStatus';
 
 interface PresentedComparisonProps {
   view: ComparisonView;
@@ -26,5 +27,11 @@ export function PresentedComparison({ view, bounds }: PresentedComparisonProps):
       />
     );
   if (photos.isPending) return <Skeleton className="flex-1 rounded-card" />;
-  return <LiveComparison view={view} photos={photos.data} controls={controls} bounds={bounds} />;
+  return (
+    <>
+      <LiveComparison view={view} photos={photos.data} controls={controls} bounds={bounds} />
+      <DownloadStatus item={photos.data.a} />
+      <DownloadStatus item={photos.data.b} />
+    </>
+  );
 }

@@ -15,6 +15,7 @@ import type { ComparedPhoto } from '../../models/comparison';
 import { formatDate, getCaptureDate } from '../../models/dates';
 import { fitSize, getDisplayedSize, type Size } from '../../models/geometry';
 import { getPresentedPhoto } from '../../services/comparisons/presentation';
+import { DownloadStatus } from '../sync/DownloadStatus';
 
 const MIN_SWIPE_DISTANCE = 60;
 
@@ -78,5 +79,10 @@ export function PresentedPhoto({
     );
   if (photo.isPending) return <Skeleton className="flex-1 rounded-card" />;
   if (!photo.data) return <EmptyState icon="photo" title="This photo is not available" />;
-  return <ZoomablePhoto photo={photo.data} {...pageProps} />;
+  return (
+    <>
+      <ZoomablePhoto photo={photo.data} {...pageProps} />
+      <DownloadStatus item={photo.data} />
+    </>
+  );
 }
