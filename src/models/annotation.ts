@@ -51,6 +51,9 @@ export const MAX_LABEL_LENGTH = 60;
 export const MAX_LAYER_COUNT = 200;
 export const MAX_POINT_COUNT = 10_000;
 
+export const COINCIDENT_POINTS_MESSAGE =
+  'The two points are in the same place. Drag from one ruler mark to another.';
+
 const MAX_COORDINATE = 99_999;
 const MIN_CALIBRATION_PIXELS = 4;
 const CAPACITY_MESSAGE = 'This photo holds as many marks as it can. Delete one to add another.';
@@ -71,11 +74,11 @@ export const labelTextSchema = z
     `Use at most ${MAX_LABEL_LENGTH} characters.`,
   );
 
-export const calibrationPointsSchema = z
+const calibrationPointsSchema = z
   .tuple([pointSchema, pointSchema])
   .refine(
     ([start, end]) => getDistance(start, end) >= MIN_CALIBRATION_PIXELS,
-    'The two points are in the same place. Drag from one ruler mark to another.',
+    COINCIDENT_POINTS_MESSAGE,
   );
 
 /** Returns true for a layer whose points follow the finger, rather than define a shape. */

@@ -10,6 +10,11 @@ export interface Measurement {
   value: number;
 }
 
+export const MEASUREMENT_NAMES: Record<MeasurementKind, string> = {
+  length: 'Length',
+  area: 'Area',
+};
+
 export const MEASUREMENT_UNITS: Record<MeasurementKind, string> = { length: 'mm', area: 'mm²' };
 
 /** Returns null without a calibration, and for every layer but a ruler line or an outline. */
@@ -29,7 +34,7 @@ export function measureLayer(
 }
 
 /** Rounds to the precision that is shown: two decimals under 1, one under 100, then none. */
-export function roundMeasuredValue(value: number): number {
+function roundMeasuredValue(value: number): number {
   const magnitude = Math.abs(value);
   if (magnitude < 1) return Number(value.toFixed(2));
   return Number(value.toFixed(magnitude < 100 ? 1 : 0));

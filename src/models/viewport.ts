@@ -42,6 +42,20 @@ export function getContentPoint(
   };
 }
 
+/** The inverse of `getContentPoint`. */
+export function getContainerPoint(
+  viewport: Viewport,
+  bounds: ZoomBounds,
+  contentPoint: Point,
+): Point {
+  'worklet';
+  const origin = getContentPoint(viewport, bounds, { x: 0, y: 0 });
+  return {
+    x: (contentPoint.x - origin.x) * viewport.scale,
+    y: (contentPoint.y - origin.y) * viewport.scale,
+  };
+}
+
 /**
  * Returns the viewport at `scale` that shows at `to` what `viewport` shows at `from`, as nearly as
  * the zoom limits and the content's edges allow. Both points are in the container.
