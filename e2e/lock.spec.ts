@@ -16,7 +16,7 @@ test('acceptance 11: the app locks after its timeout, and a failed unlock keeps 
   page,
   dev,
 }) => {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await dev.updateSimulation({ unlockOutcome: 'failed' });
 
   await dev.suspendApp(2 * MINUTE);
@@ -68,7 +68,7 @@ test('the lock explains a removed device passcode', async ({ page, dev, device }
 });
 
 test('an unfinished form is there again after the lock', async ({ page, dev }) => {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Add patient' }).first().click();
   await page.getByRole('dialog').getByRole('textbox').first().fill('Noor Haddad');
 

@@ -1,4 +1,21 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-// TODO
-export function ConsentChip(props: { patientId: string }): ReactNode { return null; }
+import { Chip } from '../../components/buttons/Chip';
+import { useConsentScope } from '../../hooks/useConsent';
+import { SCOPE_LABELS } from '../../models/consent';
+
+export function ConsentChip({ patientId }: { patientId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { data: scope } = useConsentScope(patientId);
+  if (scope === undefined) return <View className="h-11" />;
+  return (
+    <Chip
+      icon="consent"
+      iconTone={scope ? 'success' : 'secondary'}
+      label={scope ? `Consent: ${SCOPE_LABELS[scope]}` : 'No consent on file'}
+      onPress={() => navigation.navigate('Consent', { patientId })}
+    />
+  );
+}
