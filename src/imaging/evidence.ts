@@ -54,11 +54,12 @@ export function collectVotes(
   });
 }
 
-export function measureEvidence(candidate: RefinedCandidate): Evidence {
+/** `lesionCenter` replaces the candidate's own strongest cluster, to compare two candidates alike. */
+export function measureEvidence(candidate: RefinedCandidate, lesionCenter?: Point): Evidence {
   const votes = collectVotes(candidate, ({ distinctness }) =>
     Math.min(distinctness, MAX_DISTINCTNESS),
   );
-  const clusterCenter = findStrongestCluster(votes).position;
+  const clusterCenter = lesionCenter ?? findStrongestCluster(votes).position;
   return {
     total: sumVotes(votes),
     clusterCenter,

@@ -37,7 +37,7 @@ export function* findTransform(pyramids: PyramidPair): Task<SimilarityTransform 
       evidence.total >= MIN_LESION_EVIDENCE
         ? yield* preferSurroundingSkin(pyramids, best.transform, evidence)
         : best.transform;
-    const verified = yield* verifyTransform(pyramids, transform);
+    const verified = transform && (yield* verifyTransform(pyramids, transform));
     if (verified) return verified;
   }
   return null;

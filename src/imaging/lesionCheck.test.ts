@@ -28,7 +28,7 @@ it('replaces a transform that enlarges B until a shrunken lesion fits', async ()
 
   const transform = await checkTransform(addLesion(skin, 60), addLesion(skin, 40), lesionFit);
 
-  expect(transform.scale).toBeCloseTo(1, 1);
+  expect(transform?.scale).toBeCloseTo(1, 1);
 });
 
 it('keeps a transform when no other scale matches the surroundings', async () => {
@@ -41,4 +41,16 @@ it('keeps a transform when no other scale matches the surroundings', async () =>
   );
 
   expect(transform).toEqual(IDENTITY_TRANSFORM);
+});
+
+it('refuses a large enlargement that only the lesion supports', async () => {
+  const lesionFit = { ...IDENTITY_TRANSFORM, scale: 50 / 30 };
+
+  const transform = await checkTransform(
+    addLesion(skin, 50),
+    addLesion(createSkin('other'), 30),
+    lesionFit,
+  );
+
+  expect(transform).toBeNull();
 });

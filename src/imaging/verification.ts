@@ -14,14 +14,17 @@ const PERIPHERY_STAGE: Stage = { resolution: 111, blockSize: 24, radius: 4, tole
 /** Small, fine blocks tell one person's face from another's in the same pose. */
 const DETAIL_STAGE: Stage = { resolution: 222, blockSize: 24, radius: 6, tolerance: 0.014 };
 
+/** A second grid of fine blocks. The mean of two grids varies less by chance than either. */
+const SECOND_DETAIL_STAGE: Stage = { resolution: 157, blockSize: 16, radius: 4, tolerance: 0.014 };
+
 /** Any two faces, and any two round lesions, resemble each other within this radius of the center. */
 const CENTER_RADIUS = 0.3;
 
 /** Brings the periphery's chance level to that of the detail. */
 const PERIPHERY_WEIGHT = 4;
 
-/** Unrelated pairs of the tuning subjects reach 0.7. */
-const MIN_CONFIDENCE = 0.9;
+/** The faces of different people reach 0.85. */
+const MIN_CONFIDENCE = 1;
 
 /** Distinctness relative to the peak's height, so that faint skin counts as much as a sharp outline. */
 function computePeripheryStrength({ distinctness, zScore }: BlockMatch): number {
@@ -46,7 +49,11 @@ export function* verifyTransform(
   if (peripheryConfidence >= MIN_CONFIDENCE) return periphery.transform;
 
   const detail = yield* refineTransform(pyramids, transform, DETAIL_STAGE);
-  const detailConfidence = sumVotes(collectVotes(detail, computeDetailStrength));
+  const secondDetail = yield* refineTransform(pyramids, detail.transform, SECOND_DETAIL_STAGE);
+  const detailVotes = [detail, secondDetail].flatMap((result) =>
+    collectVotes(result, computeDetailStrength),
+  );
+  const detailConfidence = sumVotes(detailVotes) / 2;
   if (peripheryConfidence + detailConfidence < MIN_CONFIDENCE) return null;
   return detailConfidence > peripheryConfidence ? detail.transform : periphery.transform;
 }
