@@ -1,5 +1,6 @@
 export { expectAccessible } from './accessibility';
 export { CAMERA_FEED_SCENE, getSamplePhotoPath } from './cameraFeed';
+export { chooseTags, confirmTags, openCapture, pressShutter, takeFirstPhoto } from './capture';
 export { captureScreen } from './captureScreen';
 export type { Device } from './device';
 export type { DownloadedFile, Pixels } from './files';

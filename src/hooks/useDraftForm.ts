@@ -49,7 +49,9 @@ export function useDraftForm<Input extends FieldValues, Output>({
 
   async function cancelForm(): Promise<void> {
     const values = form.getValues();
-    const isDirty = Object.keys(initialValues).some((name) => values[name] !== initialValues[name]);
+    const isDirty = Object.keys(initialValues).some(
+      (name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
+    );
     if (!isDirty || (await confirmDiscardChanges())) closeForm();
   }
 

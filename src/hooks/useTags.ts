@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Tag, TagKind } from '../models/tags';
+import { mapTagNames, type Tag, type TagKind } from '../models/tags';
 import { addTag, listPatientTags, listTags } from '../services/tags/tags';
 import { useAction, type Action } from './useAction';
 import { useLibraryQuery } from './useLibraryQuery';
@@ -19,10 +19,7 @@ export function usePatientTags(kind: TagKind, patientId: string): UseQueryResult
 /** Maps every id of every tag of `kind` to the tag's name. */
 export function useTagNames(kind: TagKind): ReadonlyMap<string, string> {
   const { data: tags } = useTags(kind);
-  return useMemo(
-    () => new Map(tags?.flatMap((tag) => tag.ids.map((id) => [id, tag.name]))),
-    [tags],
-  );
+  return useMemo(() => mapTagNames(tags ?? []), [tags]);
 }
 
 export function useAddTag(): Action<[kind: TagKind, name: string], string> {

@@ -3,7 +3,7 @@ import type { MediaPreview } from './records';
 import type { TimelineVisit } from './timeline';
 
 /** Maps location ids to names. Two devices can create one location under two ids. */
-type LocationNames = ReadonlyMap<string, string>;
+export type LocationNames = ReadonlyMap<string, string>;
 
 type ViewedItem = Pick<MediaPreview, 'locationId' | 'viewName'>;
 
@@ -20,7 +20,7 @@ function getLocationKey(item: ViewedItem, locationNames: LocationNames): string 
 }
 
 /** Returns a text that is equal for photos of one location and view. */
-function getViewKey(item: ViewedItem, locationNames: LocationNames): string {
+export function getViewKey(item: ViewedItem, locationNames: LocationNames): string {
   return `${getLocationKey(item, locationNames)}\n${item.viewName ?? ''}`;
 }
 

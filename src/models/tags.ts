@@ -52,3 +52,8 @@ export function findTagByName(tags: Tag[], name: string): Tag | undefined {
   const normalizedName = normalizeText(name);
   return tags.find((tag) => normalizeText(tag.name) === normalizedName);
 }
+
+/** Maps every id of every tag to the tag's name. */
+export function mapTagNames(tags: Tag[]): ReadonlyMap<string, string> {
+  return new Map(tags.flatMap((tag) => tag.ids.map((id) => [id, tag.name])));
+}

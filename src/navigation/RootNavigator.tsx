@@ -7,6 +7,7 @@ import { PaywallSheet } from '../screens/paywall/PaywallSheet';
 import { AnnotationEditorScreen } from '../screens/annotationEditor/AnnotationEditorScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { UnsavedShotsNotice } from '../screens/capture/UnsavedShotsNotice';
 import { ClinicSettingsScreen } from '../screens/clinicSettings/ClinicSettingsScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ConsentScreen } from '../screens/consent/ConsentScreen';
@@ -31,35 +32,39 @@ const Stack = createNativeStackNavigator<RouteParams>();
 /** No route is a native modal, because on iOS one would cover the app's sheets and the lock. */
 export function RootNavigator(): ReactElement {
   return (
-    <NavigationContainer theme={useIsDark() ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={useIsDark() ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+    >
       <OverlayHost>
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-<Stack.Screen name="Patients" component={PatientsScreen} />
-<Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
-<Stack.Screen name="FollowUpReview" component={FollowUpReviewScreen} />
-<Stack.Screen name="Progress" component={ProgressScreen} />
-<Stack.Screen name="Consent" component={ConsentScreen} />
-<Stack.Screen name="Trash" component={TrashScreen} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="TagSettings" component={TagSettingsScreen} />
-<Stack.Screen name="SeriesSettings" component={SeriesSettingsScreen} />
-<Stack.Screen name="ClinicSettings" component={ClinicSettingsScreen} />
-<Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
-<Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
-<Stack.Screen name="Backup" component={BackupScreen} />
-<Stack.Screen name="Privacy" component={PrivacyScreen} />
-{/* These screens use drags that would otherwise start the swipe back. */}
-<Stack.Group screenOptions={{ gestureEnabled: false }}>
-<Stack.Screen name="Compare" component={CompareScreen} />
-</Stack.Group>
-<Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
-<Stack.Screen name="Capture" component={CaptureScreen} />
-<Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
-<Stack.Screen name="AnnotationEditor" component={AnnotationEditorScreen} />
-<Stack.Screen name="Presentation" component={PresentationScreen} />
-</Stack.Group>
-      </Stack.Navigator>
-      <PaywallSheet />
+        <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+          <Stack.Screen name="Patients" component={PatientsScreen} />
+          <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+          <Stack.Screen name="FollowUpReview" component={FollowUpReviewScreen} />
+          <Stack.Screen name="Progress" component={ProgressScreen} />
+          <Stack.Screen name="Consent" component={ConsentScreen} />
+          <Stack.Screen name="Trash" component={TrashScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="TagSettings" component={TagSettingsScreen} />
+          <Stack.Screen name="SeriesSettings" component={SeriesSettingsScreen} />
+          <Stack.Screen name="ClinicSettings" component={ClinicSettingsScreen} />
+          <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
+          <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          {/* These screens use drags that would otherwise start the swipe back. */}
+          <Stack.Group screenOptions={{ gestureEnabled: false }}>
+            <Stack.Screen name="Compare" component={CompareScreen} />
+          </Stack.Group>
+          <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
+            <Stack.Screen name="Capture" component={CaptureScreen} />
+            <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+            <Stack.Screen name="AnnotationEditor" component={AnnotationEditorScreen} />
+            <Stack.Screen name="Presentation" component={PresentationScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
+        <UnsavedShotsNotice />
+        <PaywallSheet />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,4 +1,81 @@
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 
-// TODO
-export function CaptureScreen(): ReactNode { return null; }
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { DarkScope } from '../../components/layout/DarkScope';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { usePatient, useTimeline } from '../../hooks/useRecords';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useRepeatPlan } from '../../hooks/useSeries';
+import { CaptureWorkspace } from './CaptureWorkspace';
+
+function CaptureContent({
+  patientId,
+  visitId,
+  repeatVisitId,
+}: ReactNavigation.RootParamList['Capture']): ReactElement {
+  const navigation = useNavigation();
+  const patient = usePatient(patientId);
+  const timeline = useTimeline(patientId);
+  const repeatPlan = useRepeatPlan(patientId, repeatVisitId);
+
+  // A failed refresh keeps its data, so it does not interrupt a recording.
+  if (patient.data && timeline.data && repeatPlan.data !== undefined) {
+    return (
+      <CaptureWorkspace
+        patient={patient.data}
+        timeline={timeline.data}
+        visitId={visitId}
+        repeatPlan={repeatPlan.data}
+      />
+    );
+  }
+
+  function renderPlaceholder(): ReactNode {
+    const failedQuery = [patient, timeline, repeatPlan].find((query) => query.isError);
+    if (failedQuery) {
+      return (
+        <ErrorState
+          title="Could not open the camera"
+          error={failedQuery.error}
+          onRetry={failedQuery.refetch}
+        />
+      );
+    }
+    if (patient.data !== null) return <Skeleton className="mx-4 mb-8 flex-1 rounded-card" />;
+    return (
+      <EmptyState
+        icon="patient"
+        title="This patient is no longer here"
+        message="The record may have been moved to Trash on another device."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={patient.data?.displayName}
+        variant="glass"
+        backIcon="close"
+        onBack={navigation.goBack}
+      />
+      {renderPlaceholder()}
+    </>
+  );
+}
+
+export function CaptureScreen(): ReactElement {
+  const params = useRouteParams('Capture');
+  return (
+    <DarkScope isFocused={useIsFocused()}>
+      <Screen testID="capture-screen">
+        <CaptureContent key={JSON.stringify(params)} {...params} />
+      </Screen>
+    </DarkScope>
+  );
+}

@@ -1,5 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import type { Transaction } from '../../db/database';
+import { selectMediaItem } from '../../db/queries/mediaItems';
+import { trashRecords } from '../../db/queries/trash';
 import { queueUploadJobs } from '../../db/queries/uploadJobs';
 import { insertRecord } from '../../db/records';
 import { mediaItems } from '../../db/schema/library';
@@ -33,6 +36,13 @@ export interface NewMediaItem
   sourceHash?: string;
   /** A recording that started under the free cap is saved even if the cap is reached meanwhile. */
   isExemptFromCap?: boolean;
+  /** The item that a retake replaces. It moves to the trash, which frees its slot under the cap. */
+  replacedMediaId?: string;
+}
+
+async function trashLiveItem(transaction: Transaction, id: string): Promise<void> {
+  const item = await selectMediaItem(transaction, id);
+  if (item?.deletedAt === null) await trashRecords(transaction, [{ type: 'mediaItem', id }]);
 }
 
 /** Saves a capture or an import. Resolves before the thumbnail exists. */
@@ -40,12 +50,14 @@ export async function storeMediaItem(
   context: ServiceContext,
   newItem: NewMediaItem,
 ): Promise<{ id: string; visitId: string }> {
-  const { temporaryPath, visit, fingerprint, isExemptFromCap, ...fields } = newItem;
+  const { temporaryPath, visit, fingerprint, isExemptFromCap, replacedMediaId, ...fields } =
+    newItem;
   const id = context.platform.crypto.createUuid();
   const path = getOriginalPath(id, fields.fileExtension);
   const fileFields = fingerprint ?? (await computeFingerprint(context.platform, temporaryPath));
 
   const visitId = await adoptFile(context, { temporaryPath, path }, async (transaction) => {
+    if (replacedMediaId) await trashLiveItem(transaction, replacedMediaId);
     if (!isExemptFromCap) await assertCapacity(transaction, 1);
     await assertTagExists(transaction, 'location', fields.locationId);
     await assertTagExists(transaction, 'procedure', fields.procedureId);
