@@ -17,6 +17,8 @@ const USER_MESSAGES = {
     'The sync server could not be reached. Check the address and your connection.',
   'sign-in-failed': 'Signing in did not work. Try again.',
   'wrong-recovery-key': 'This is a recovery key, but not the one for this account.',
+  'consent-required': 'This patient has no current consent for that purpose.',
+  'render-failed': 'The picture could not be drawn. Try again.',
   cancelled: 'Cancelled.',
 } as const;
 
@@ -43,6 +45,11 @@ export class AppError extends Error {
 
 export function hasErrorCode(error: unknown, code: ErrorCode): error is AppError {
   return error instanceof AppError && error.code === code;
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new AppError('cancelled', 'The signal was aborted');
 }
 
 export function getUserMessage(error: unknown): string {

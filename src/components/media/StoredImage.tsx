@@ -16,6 +16,8 @@ export function StoredImage({ path, ...imageProps }: StoredImageProps): ReactEle
       accessible={false}
       accessibilityLabel=""
       draggable={false}
+      // A browser would otherwise never load the hidden photos of an export.
+      loading="eager"
       {...imageProps}
       source={{ uri: files.getUri(path) }}
       recyclingKey={path}

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { Text } from '../../components/text/Text';
+import { COMPARISON_MODES, MODE_NAMES } from '../../models/comparison';
+import { getAvailableFormats, type ExportOptions, type ExportSubject } from '../../models/export';
+
+const MODE_OPTIONS = COMPARISON_MODES.map((value) => ({ value, label: MODE_NAMES[value] }));
+
+const PURPOSE_OPTIONS = [
+  { value: 'care', label: 'Care' },
+  { value: 'teaching', label: 'Teaching' },
+  { value: 'publication', label: 'Publication' },
+] as const;
+
+interface SettingsProps {
+  options: ExportOptions;
+  isDisabled: boolean;
+  onChange: (changes: Partial<ExportOptions>) => void;
+}
+
+function ChoiceRow({ title, children }: { title: string; children: ReactElement }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-1">
+      <Text className="py-2">{title}</Text>
+      {children}
+    </View>
+  );
+}
+
+export function PurposeControl({ options, isDisabled, onChange }: SettingsProps): ReactElement {
+  return (
+    <SegmentedControl
+      label="Purpose"
+      options={PURPOSE_OPTIONS}
+      value={options.purpose}
+      isDisabled={isDisabled}
+      onChange={(purpose) => onChange({ purpose })}
+    />
+  );
+}
+
+/** The options of a photo or comparison. A video has none of them. */
+export function DrawingSettings({
+  subject,
+  options,
+  isDisabled,
+  onChange,
+}: SettingsProps & { subject: ExportSubject }): ReactElement {
+  const formats = getAvailableFormats(subject);
+  const mode = subject.kind === 'comparisons' && (options.mode ?? subject.views[0]?.mode);
+
+  function renderSwitch(
+    key: 'showsLabels' | 'showsAnnotations' | 'showsIdentifiers',
+    title: string,
+  ): ReactElement {
+    return (
+      <ListRow
+        title={title}
+        accessory="switch"
+        isChecked={options[key]}
+        isDisabled={isDisabled}
+        onPress={() => onChange({ [key]: !options[key] })}
+      />
+    );
+  }
+
+  return (
+    <ListGroup
+      footer={
+        options.purpose === 'care'
+          ? 'Redactions are always included.'
+          : 'No name, birth date or record number is printed. Redact anything in the photo that could identify the patient.'
+      }
+    >
+      {formats.length > 1 && (
+        <ChoiceRow title="Format">
+          <SegmentedControl
+            label="Format"
+            options={formats.map((value) => ({ value, label: value.toUpperCase() }))}
+            value={options.format}
+            isDisabled={isDisabled}
+            onChange={(format) => onChange({ format })}
+          />
+        </ChoiceRow>
+      )}
+      {mode && (
+        <ChoiceRow title="Mode">
+          <SegmentedControl
+            label="Mode"
+            options={MODE_OPTIONS}
+            value={mode}
+            isDisabled={isDisabled}
+            onChange={(nextMode) => onChange({ mode: nextMode })}
+          />
+        </ChoiceRow>
+      )}
+      {renderSwitch('showsLabels', 'Dates and location')}
+      {renderSwitch('showsAnnotations', 'Annotations')}
+      {options.purpose === 'care' && renderSwitch('showsIdentifiers', 'Patient details')}
+    </ListGroup>
+  );
+}
