@@ -46,7 +46,7 @@ export function ComparisonPane({
 }: ComparisonPaneProps): ReactElement {
   const { paneSize, photoSizes } = layout;
 
-  function placeContent(side: Side, children: ReactElement): ReactElement {
+  function renderLayer(side: Side, children: ReactElement): ReactElement {
     return (
       <Animated.View style={[styles.layer, paneStyles.zoom]}>
         <Animated.View testID={`photo-${side}`} style={side === 'b' && paneStyles.placement}>
@@ -57,7 +57,7 @@ export function ComparisonPane({
   }
 
   function renderPhoto(side: Side): ReactElement {
-    return placeContent(
+    return renderLayer(
       side,
       <AnnotatedPhoto
         key={photos[side].id}
@@ -77,7 +77,7 @@ export function ComparisonPane({
     const { annotation } = photos[side];
     if (!annotation?.layers.some((layer) => layer.type === 'redaction')) return null;
     const itemWithoutImage = { ...photos[side], fileUri: null, thumbUri: null };
-    return placeContent(
+    return renderLayer(
       side,
       <AnnotatedPhoto
         item={itemWithoutImage}

@@ -94,4 +94,5 @@ it('includes a pair once it is aligned by hand, without dragging', async () => {
   pressSaveAll();
 
   expect(await screen.findByText('2 comparisons saved')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Follow-up')).toBeNull());
 });

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
@@ -18,7 +18,7 @@ import type {
 } from '../../models/comparison';
 import { formatViewTitle } from '../../models/comparisonPairs';
 import { saveComparisons } from '../../services/comparisons/comparisons';
-import { showAlert } from '../../stores/dialogStore';
+import { confirmDiscardChanges, showAlert } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 import { useLayout } from '../../theme/useLayout';
 import { AlignEditor } from '../compare/align/AlignEditor';
@@ -47,7 +47,16 @@ export function PairReview({ patientId, patientName, photoPairs }: PairReviewPro
   const [mode, setMode] = useState<ComparisonMode>('side');
   const [adjustedPair, setAdjustedPair] = useState<ReviewedPair | null>(null);
   const [exportedViews, setExportedViews] = useState<ComparisonView[] | null>(null);
-  const { pairs, decidePair, waitForPairs } = useFollowUpReview(photoPairs, mode);
+  const { pairs, hasManualAlignment, decidePair, waitForPairs } = useFollowUpReview(
+    photoPairs,
+    mode,
+  );
+  const isSavedRef = useRef(false);
+
+  // The editor guards its own work while it is open.
+  usePreventRemove(hasManualAlignment && !adjustedPair, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscardChanges())) navigation.dispatch(data.action);
+  });
 
   /** Resolves to null when nothing is included, or when the user has left meanwhile. */
   async function waitForIncludedViews(): Promise<ComparisonView[] | null> {
@@ -65,6 +74,7 @@ export function PairReview({ patientId, patientName, photoPairs }: PairReviewPro
     const views = await waitForIncludedViews();
     if (!views) return;
     await saveComparisons(context, views);
+    isSavedRef.current = true;
     showToast({ message: formatSavedMessage(views.length, pairs.length), kind: 'success' });
     if (navigation.isFocused()) navigation.goBack();
   });

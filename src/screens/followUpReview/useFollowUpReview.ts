@@ -33,6 +33,7 @@ interface PairDecision {
 
 interface FollowUpReview {
   pairs: ReviewedPair[];
+  hasManualAlignment: boolean;
   decidePair: (pair: ReviewedPair, decision: PairDecision) => void;
   /** Resolves to the pairs as they will be once no included pair is still being aligned. */
   waitForPairs: () => Promise<ReviewedPair[]>;
@@ -82,14 +83,16 @@ export function useFollowUpReview(
 
   async function waitForPair(pair: ReviewedPair): Promise<ReviewedPair> {
     if (pair.status !== 'aligning' || !pair.isIncluded) return pair;
-    return reviewPair(
-      pair.photos,
-      await queryClient.fetchQuery(createAlignmentQuery(context, pair.photos)),
-    );
+    // Leaving the screen cancels the query, which then rejects.
+    const estimate = await queryClient
+      .fetchQuery(createAlignmentQuery(context, pair.photos))
+      .catch(() => null);
+    return reviewPair(pair.photos, estimate);
   }
 
   return {
     pairs,
+    hasManualAlignment: Object.values(decisions).some((decision) => decision.alignment),
     decidePair: ({ photos: { b } }, decision) =>
       setDecisions((current) => ({ ...current, [b.id]: { ...current[b.id], ...decision } })),
     waitForPairs: () => Promise.all(pairs.map(waitForPair)),
