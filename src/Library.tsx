@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { createQueryClient, keepQueriesFresh } from './hooks/queryClient';
 import { CaptureQueueContext } from './hooks/useCaptureQueue';
+import { useInterruptedImportNotice } from './hooks/useImport';
 import { useMaintenance } from './hooks/useMaintenance';
 import { ServicesContext } from './hooks/useServices';
 import { useSyncScheduler } from './hooks/useSyncScheduler';
@@ -15,6 +16,7 @@ import type { ServiceContext } from './services/context';
 function LibraryContent(): ReactElement {
   useMaintenance();
   useSyncScheduler();
+  useInterruptedImportNotice();
   return (
     <LockGate>
       <ExportRenderer />

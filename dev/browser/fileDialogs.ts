@@ -30,10 +30,11 @@ export function createBrowserSharing(files: BrowserFileStore): Sharing {
 
 export function createBrowserMediaPicker(files: BrowserFileStore): MediaPicker {
   return {
-    async pickMedia(selectionLimit) {
+    // Like Android's older picker, a file input has no selection limit.
+    async pickMedia() {
       const selection = await chooseFiles({ accept: 'image/*,video/*,.heic', multiple: true });
       return Promise.all(
-        selection.slice(0, selectionLimit).map(async (file) => ({
+        selection.map(async (file) => ({
           path: await files.writeTemporaryFile(file, file.name.split('.').pop() ?? ''),
           fileName: file.name,
         })),

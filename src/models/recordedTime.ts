@@ -1,6 +1,7 @@
 /** Capture times as cameras write them into files and as users enter them. */
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { z } from 'zod';
 
 import { createCaptureTime, type CalendarDate, type CaptureTime } from './dates';
 
@@ -47,4 +48,24 @@ export function parseRecordedTime(text: string): CaptureTime | null {
   const date = `${year}-${month}-${day}`;
   const captureTime = resolveWallClockTime(date, time, parseOffsetMinutes(offset.trim()));
   return captureTime && captureTime.capturedAt >= EARLIEST_RECORDED_TIME ? captureTime : null;
+}
+
+export interface CaptureTimeInput {
+  date: CalendarDate;
+  /** `HH:mm`. */
+  time: string;
+}
+
+/** `getTime` is called at each validation, because a form stays open while time passes. */
+export function createCaptureTimeSchema(
+  utcOffsetMinutes: number,
+  getTime: () => number,
+): z.ZodType<CaptureTimeInput, CaptureTimeInput> {
+  return z.object({ date: z.string(), time: z.string() }).superRefine(({ date, time }, context) => {
+    const addError = (message: string) =>
+      context.addIssue({ code: 'custom', path: ['date'], message });
+    const captureTime = resolveWallClockTime(date, time, utcOffsetMinutes);
+    if (!captureTime) addError('Enter a valid date and time.');
+    else if (captureTime.capturedAt > getTime()) addError('The time cannot be in the future.');
+  });
 }

@@ -76,3 +76,19 @@ export async function readMovieFile(files: FileStore, path: string): Promise<Mov
   if (!isoFile.moov?.mvhd) throw new AppError('unreadable-file', `${path} has no movie header`);
   return { isoFile, topLevelBoxes, byteCount };
 }
+
+/** Returns the offset at which the last top-level box ends. */
+export function getBoxesEnd({ topLevelBoxes }: MovieFile): number {
+  const lastBox = topLevelBoxes.at(-1);
+  return lastBox ? lastBox.offset + lastBox.length : 0;
+}
+
+/** Returns false when a box or a sample extends past the end of the file. */
+export function isMovieComplete(movie: MovieFile): boolean {
+  const end = getBoxesEnd(movie);
+  const { traks } = movie.isoFile.moov;
+  return (
+    end <= movie.byteCount &&
+    traks.every((track) => track.samples.every(({ offset, size }) => offset + size <= end))
+  );
+}
