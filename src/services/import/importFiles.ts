@@ -4,7 +4,7 @@ import {
   type CalendarDate,
   type CaptureTime,
 } from '../../models/dates';
-import { AppError, getUserMessage, hasErrorCode } from '../../models/errors';
+import { AppError, getUserMessage, hasErrorCode, throwIfCancelled } from '../../models/errors';
 import { getTemporaryPath } from '../../models/filePaths';
 import {
   estimateCaptureTime,
@@ -134,7 +134,7 @@ export async function importFiles(
     onProgress?.(index, selection.candidates.length);
     const copies: TemporaryCopies = [candidate];
     try {
-      if (signal?.aborted) throw new AppError('cancelled', 'The import was cancelled');
+      throwIfCancelled(signal);
       result.importedItems.push(await importFile(context, candidate, options, copies));
     } catch (error) {
       result.skippedFiles.push({ fileName: candidate.fileName, reason: getSkipReason(error) });
