@@ -57,3 +57,8 @@ export function getUserMessage(error: unknown): string {
     ? error.userMessage
     : 'That did not work. Your records are safe. Try again.';
 }
+
+/** Long work calls this between its steps. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('cancelled', 'The operation was aborted by its signal');
+}

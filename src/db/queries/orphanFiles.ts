@@ -8,11 +8,10 @@ import { mediaItems } from '../schema/library';
 
 export type OrphanReason = (typeof orphanFiles.$inferSelect)['reason'];
 
-export async function markFileUnindexed(transaction: Transaction, path: string): Promise<void> {
-  await transaction
-    .insert(orphanFiles)
-    .values({ path, reason: 'unindexed' })
-    .onConflictDoUpdate({ target: orphanFiles.path, set: { reason: 'unindexed' } });
+export async function markOrphanFiles(transaction: Transaction, paths: string[], reason: OrphanReason): Promise<void> {
+  await transaction.run(sql`
+    insert or replace into ${orphanFiles} (path, reason)
+    select value, ${reason} from json_each(${JSON.stringify(paths)})`);
 }
 
 /** Marks the originals and thumbnails of the media items that match `condition` for deletion. */

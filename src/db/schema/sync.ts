@@ -35,11 +35,13 @@ export const uploadJobs = sqliteTable(
   'upload_jobs',
   {
     mediaId: text().primaryKey(),
+    /** A copy of the item's `createdAt`, so the backup reminder needs one index lookup. */
+    itemCreatedAt: integer().notNull(),
     /** After its thumbnail is sent, a job moves to the queue of its item's kind. */
     queue: text().$type<'thumbnail' | MediaKind>().notNull().default('thumbnail'),
     refusalReason: text(),
   },
-  (table) => [index('upload_jobs_queue').on(table.refusalReason, table.queue)],
+  (table) => [index('upload_jobs_queue').on(table.refusalReason, table.queue), index('upload_jobs_age').on(table.itemCreatedAt)],
 );
 
 /** One row, once the library is bound to an account. */

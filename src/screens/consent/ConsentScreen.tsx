@@ -44,7 +44,7 @@ function ConsentHistory({ history }: { history: Consent[] }): ReactElement {
       confirmLabel: 'Withdraw',
       isDestructive: true,
     });
-    if (isConfirmed) await withdraw.run(consent.id);
+    if (isConfirmed) await withdraw.run(consent);
   }
 
   function renderStatus(consent: Consent): ReactElement {

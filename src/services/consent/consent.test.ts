@@ -31,7 +31,7 @@ beforeEach(async () => {
 
 async function withdrawNewestConsent() {
   const [consent] = await listConsents(context, patientId);
-  await withdrawConsent(context, consent.id);
+  await withdrawConsent(context, consent);
 }
 
 it('puts the later of two consents on one date in force', async () => {

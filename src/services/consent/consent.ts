@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { readClinicProfile } from '../../db/queries/clinicProfile';
 import { selectConsents } from '../../db/queries/consents';
 import { selectPatient } from '../../db/queries/patients';
-import { insertRecord, updateRecords } from '../../db/records';
+import { insertRecord, purgeRecords } from '../../db/records';
 import { consents } from '../../db/schema/library';
 import {
   createConsentSchema,
@@ -54,9 +54,15 @@ export function recordConsent(
   });
 }
 
-export function withdrawConsent(context: ServiceContext, consentId: string): Promise<void> {
+/** Writes the withdrawal under a new id, so no concurrent version of the consent can outrank it. */
+export function withdrawConsent(context: ServiceContext, consent: Consent): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
-    const withdrawnOn = getLocalDate(transaction.now);
-    await updateRecords(transaction, 'consent', eq(consents.id, consentId), { withdrawnOn });
+    await purgeRecords(transaction, 'consent', eq(consents.id, consent.id));
+    await insertRecord(transaction, 'consent', {
+      ...consent,
+      id: context.platform.crypto.createUuid(),
+      withdrawnOn: getLocalDate(transaction.now),
+      createdAt: consent.createdAt + 1,
+    });
   });
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/database';
 import {
-  markFileUnindexed,
+  markOrphanFiles,
   selectOrphanPaths,
   unmarkOrphanFiles,
   type OrphanReason,
@@ -24,26 +24,40 @@ export async function deleteOrphanFiles(
   await database.runTransaction((transaction) => unmarkOrphanFiles(transaction, paths));
 }
 
+export interface FileMove {
+  temporaryPath: string;
+  path: string;
+}
+
 /**
- * Moves a temporary file into the library, then runs `indexFile` to write the row that references
- * it. The path is marked as an orphan in between, so a crash leaves neither a row without its file
- * nor a file without its row. After a failure the file is back at `temporaryPath`.
+ * Moves temporary files into the library, then runs `indexFiles` to write the rows that reference
+ * them. The paths are marked as orphans in between, so a crash leaves neither a row without its
+ * file nor a file without its row. After a failure each file is back at its `temporaryPath`.
  */
-export async function adoptFile<Result>(
+export async function adoptFiles<Result>(
   { database, platform }: ServiceContext,
-  { temporaryPath, path }: { temporaryPath: string; path: string },
-  indexFile: (transaction: Transaction) => Promise<Result>,
+  moves: FileMove[],
+  indexFiles: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  await database.runTransaction((transaction) => markFileUnindexed(transaction, path));
-  await platform.files.moveFile(temporaryPath, path);
+  const paths = moves.map((move) => move.path);
+  await database.runTransaction((transaction) => markOrphanFiles(transaction, paths, 'unindexed'));
   try {
+    for (const { temporaryPath, path } of moves) await platform.files.moveFile(temporaryPath, path);
     return await database.runTransaction(async (transaction) => {
-      await unmarkOrphanFiles(transaction, [path]);
-      return indexFile(transaction);
+      await unmarkOrphanFiles(transaction, paths);
+      return indexFiles(transaction);
     });
   } catch (error) {
-    // If this move fails too, the mark makes the next launch delete the file.
-    await platform.files.moveFile(path, temporaryPath).catch(() => undefined);
+    // If a move back fails too, the mark makes the next launch delete the file.
+    await Promise.allSettled(moves.map((move) => platform.files.moveFile(move.path, move.temporaryPath)));
     throw error;
   }
+}
+
+export function adoptFile<Result>(
+  context: ServiceContext,
+  move: FileMove,
+  indexFile: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return adoptFiles(context, [move], indexFile);
 }
