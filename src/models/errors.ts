@@ -48,17 +48,12 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is AppError
 }
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function throwIfCancelled(signal: AbortSignal): void {
-  if (signal.aborted) throw new AppError('cancelled', 'The signal was aborted');
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('cancelled', 'The signal was aborted');
 }
 
 export function getUserMessage(error: unknown): string {
   return error instanceof AppError
     ? error.userMessage
     : 'That did not work. Your records are safe. Try again.';
-}
-
-/** Long work calls this between its steps. */
-export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new AppError('cancelled', 'The operation was aborted by its signal');
 }

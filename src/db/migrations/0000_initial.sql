@@ -249,8 +249,10 @@ CREATE TABLE `tombstones` (
 --> statement-breakpoint
 CREATE TABLE `upload_jobs` (
 	`media_id` text PRIMARY KEY NOT NULL,
+	`item_created_at` integer NOT NULL,
 	`queue` text DEFAULT 'thumbnail' NOT NULL,
 	`refusal_reason` text
 );
 --> statement-breakpoint
-CREATE INDEX `upload_jobs_queue` ON `upload_jobs` (`refusal_reason`,`queue`);
+CREATE INDEX `upload_jobs_queue` ON `upload_jobs` (`refusal_reason`,`queue`);--> statement-breakpoint
+CREATE INDEX `upload_jobs_age` ON `upload_jobs` (`item_created_at`);

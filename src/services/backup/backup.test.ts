@@ -17,7 +17,10 @@ import { moveToTrash } from '../trash/trash';
 import { createBackup } from './createBackup';
 import { openBackup, restoreBackup } from './restoreBackup';
 
-const POINTS = [{ x: 1, y: 2 }, { x: 30, y: 40 }];
+const POINTS = [
+  { x: 1, y: 2 },
+  { x: 30, y: 40 },
+];
 const createItemTarget = (item) => ({ type: 'mediaItem', id: item.id });
 
 /** Holds a video of several chunks, a trashed photo, a tombstone, an annotation and a consent. */
@@ -26,9 +29,24 @@ async function createSourceLibrary() {
   const [photo, trashedPhoto, purgedPhoto] = await createTestPhotos(context, 3);
   const { patientId } = photo;
   await context.platform.files.writeBytes('tmp/video.mp4', randomBytes(2_500_000));
-  await createTestPhoto(context, { patientId, temporaryPath: 'tmp/video.mp4', kind: 'video', fileExtension: 'mp4', durationSec: 2 });
-  await saveAnnotation(context, photo.id, { layers: [{ type: 'arrow', points: POINTS, color: '#FFCC00', width: 4 }], calibration: null });
-  await recordConsent(context, patientId, { scope: 'teaching', date: '2027-01-04', signerName: 'Chiara', relationship: 'Patient', signature: [POINTS] });
+  await createTestPhoto(context, {
+    patientId,
+    temporaryPath: 'tmp/video.mp4',
+    kind: 'video',
+    fileExtension: 'mp4',
+    durationSec: 2,
+  });
+  await saveAnnotation(context, photo.id, {
+    layers: [{ type: 'arrow', points: POINTS, color: '#FFCC00', width: 4 }],
+    calibration: null,
+  });
+  await recordConsent(context, patientId, {
+    scope: 'teaching',
+    date: '2027-01-04',
+    signerName: 'Chiara',
+    relationship: 'Patient',
+    signature: [POINTS],
+  });
   await saveClinicProfile(context, { clinicName: 'Harbour Clinic' });
   await moveToTrash(context, [createItemTarget(trashedPhoto)]);
   await moveToTrash(context, [createItemTarget(purgedPhoto)]);
@@ -38,7 +56,10 @@ async function createSourceLibrary() {
 
 async function writeBackup(context) {
   await createBackup(context);
-  return { path: context.platform.documents.getDocumentPath(), recoveryKey: await loadRecoveryKey(context.platform) };
+  return {
+    path: context.platform.documents.getDocumentPath(),
+    recoveryKey: await loadRecoveryKey(context.platform),
+  };
 }
 
 async function restoreFile(context, { path, recoveryKey }, options) {
@@ -49,8 +70,14 @@ async function restoreFile(context, { path, recoveryKey }, options) {
 async function readSnapshot(context) {
   await context.thumbnailMutex.waitForUnlock();
   const { files } = context.platform;
-  const readFile = async (path) => [path, Buffer.from(await files.readBytes(path)).toString('base64')];
-  return { records: await readAllRecords(context), files: Object.fromEntries(await Promise.all(files.listPaths().map(readFile))) };
+  const readFile = async (path) => [
+    path,
+    Buffer.from(await files.readBytes(path)).toString('base64'),
+  ];
+  return {
+    records: await readAllRecords(context),
+    files: Object.fromEntries(await Promise.all(files.listPaths().map(readFile))),
+  };
 }
 
 it('restores every row and byte to a fresh install', async () => {
@@ -69,7 +96,11 @@ it('holds no readable name or image byte', async () => {
   const bytes = fs.readFileSync((await writeBackup(context)).path);
 
   expect(bytes.includes('Chiara')).toBe(false);
-  expect(bytes.includes(await context.platform.files.readBytes(photo.fileUri, { offset: 700, length: 32 }))).toBe(false);
+  expect(
+    bytes.includes(
+      await context.platform.files.readBytes(photo.fileUri, { offset: 700, length: 32 }),
+    ),
+  ).toBe(false);
 });
 
 it('accepts the key in lower case and without separators', async () => {
@@ -86,7 +117,10 @@ it('changes nothing when it is repeated', async () => {
   const target = await createTestContext();
   await restoreFile(target, backup);
 
-  expect(await restoreFile(target, backup)).toEqual({ mergedRecordCount: 0, restoredOriginalCount: 0 });
+  expect(await restoreFile(target, backup)).toEqual({
+    mergedRecordCount: 0,
+    restoredOriginalCount: 0,
+  });
 });
 
 it('does not overwrite an edit made after the backup', async () => {
@@ -126,7 +160,10 @@ it('deletes the file of a cancelled backup and records no backup time', async ()
   const { context } = await createSourceLibrary();
   const controller = new AbortController();
 
-  const backup = createBackup(context, { signal: controller.signal, onProgress: () => controller.abort() });
+  const backup = createBackup(context, {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
 
   await expect(backup).rejects.toMatchObject({ code: 'cancelled' });
   expect(fs.existsSync(context.platform.documents.getDocumentPath())).toBe(false);
@@ -140,7 +177,9 @@ describe('a refused restore changes nothing', () => {
 
   async function expectRefusal(target, backup, expectedMessage) {
     const expectedSnapshot = await readSnapshot(target);
-    await expect(restoreFile(target, backup)).rejects.toMatchObject({ userMessage: expect.stringContaining(expectedMessage) });
+    await expect(restoreFile(target, backup)).rejects.toMatchObject({
+      userMessage: expect.stringContaining(expectedMessage),
+    });
     expect(await readSnapshot(target)).toEqual(expectedSnapshot);
   }
 
@@ -164,7 +203,11 @@ describe('a refused restore changes nothing', () => {
     const backup = await writeBackup((await createSourceLibrary()).context);
     const target = await createTestContext();
 
-    await expectRefusal(target, { ...backup, recoveryKey: await loadRecoveryKey(target.platform) }, 'does not open this backup');
+    await expectRefusal(
+      target,
+      { ...backup, recoveryKey: await loadRecoveryKey(target.platform) },
+      'does not open this backup',
+    );
   });
 
   it('too little space', async () => {
@@ -172,24 +215,29 @@ describe('a refused restore changes nothing', () => {
     const target = await createTestContext();
     target.platform.files.setFreeByteCount(1_000_000);
 
-    await expectRefusal(target, backup, 'needs 2.5 MB');
+    await expectRefusal(target, backup, 'this device has 1.0 MB free');
   });
 });
 
-it.each(['fail', 'crash'])('resumes after a %s at any step, with every row beside its file', async (kind) => {
-  const source = await createTestContext();
-  await createTestPhoto(source);
-  const backup = await writeBackup(source);
-  const expectedSnapshot = await readSnapshot(source);
+it.each(['fail', 'crash'])(
+  'resumes after a %s at any step, with every row beside its file',
+  async (kind) => {
+    const source = await createTestContext();
+    await createTestPhoto(source);
+    const backup = await writeBackup(source);
+    const expectedSnapshot = await readSnapshot(source);
 
-  await sweepFaults(kind, {
-    prepareLibrary: async () => undefined,
-    runOperation: (context) => restoreFile(context, backup),
-    async verifyLibrary(context) {
-      await expectLibraryIntact(context);
-      expect(context.platform.files.listPaths()).toHaveLength((await getPlan(context)).activeItemCount * 2);
-      await restoreFile(context, backup);
-      expect(await readSnapshot(context)).toEqual(expectedSnapshot);
-    },
-  });
-});
+    await sweepFaults(kind, {
+      prepareLibrary: async () => undefined,
+      runOperation: (context) => restoreFile(context, backup),
+      async verifyLibrary(context) {
+        await expectLibraryIntact(context);
+        expect(context.platform.files.listPaths()).toHaveLength(
+          (await getPlan(context)).activeItemCount * 2,
+        );
+        await restoreFile(context, backup);
+        expect(await readSnapshot(context)).toEqual(expectedSnapshot);
+      },
+    });
+  },
+);
