@@ -13,7 +13,10 @@ export type { RgbaImage };
 const MIN_IMAGE_SIDE = 64;
 const MAX_ASPECT_RATIO = 4;
 
-function* alignImages(imageA: RgbaImage, imageB: RgbaImage): Task<SimilarityTransform | null> {
+function* findNormalizedTransform(
+  imageA: RgbaImage,
+  imageB: RgbaImage,
+): Task<SimilarityTransform | null> {
   return yield* findTransform({ a: yield* buildPyramid(imageA), b: yield* buildPyramid(imageB) });
 }
 
@@ -62,6 +65,6 @@ export async function estimateAlignment(
   validateImage('imageA', imageA);
   validateImage('imageB', imageB);
   if (!hasUsableSize(imageA) || !hasUsableSize(imageB)) return null;
-  const transform = await runTask(alignImages(imageA, imageB));
+  const transform = await runTask(findNormalizedTransform(imageA, imageB));
   return transform && convertToPixels(transform, imageA, imageB);
 }
