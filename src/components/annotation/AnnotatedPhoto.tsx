@@ -45,12 +45,7 @@ function LayerPaths({ layers, size }: { layers: AnnotationLayer[]; size: Size })
       {layers.flatMap((layer, layerIndex) => {
         const path = createLayerPath(layer, unit);
         return getPathStyles(layer, unit).map((style, index) => (
-          <Path
-            key={`${layerIndex}-${index}`}
-            testID={`${layer.type}-path-${index}`}
-            d={path}
-            {...style}
-          />
+          <Path key={`${layerIndex}-${index}`} d={path} {...style} />
         ));
       })}
     </Svg>

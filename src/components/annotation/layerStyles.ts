@@ -28,6 +28,7 @@ export function getPathStyles({ type, color, width }: AnnotationLayer, unit: num
     },
     {
       ...joints,
+      testID: `${type}-stroke`,
       fill: type === 'outline' ? color : 'none',
       fillOpacity: OUTLINE_FILL_OPACITY,
       stroke: color,

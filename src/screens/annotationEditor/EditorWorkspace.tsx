@@ -91,7 +91,9 @@ export function EditorWorkspace({ item, savedContent }: EditorWorkspaceProps): R
         {canvasSize && canvasSize.height > 0 && (
           <EditorCanvas item={item} editor={editor} containerSize={canvasSize} />
         )}
-        <DownloadStatus item={item} />
+        <View className="absolute top-2 self-center">
+          <DownloadStatus item={item} />
+        </View>
       </View>
       <EditorControls editor={editor} />
       <EditorSheets mediaId={item.id} editor={editor} />
