@@ -41,8 +41,8 @@ export function dismissRejectedRecords({ database, sync }: ServiceContext): Prom
 export async function signOut(context: ServiceContext): Promise<void> {
   const credentials = await loadCredentials(context.platform);
   await context.sync.runWhileStopped(async () => {
-    await updateSettings(context, { syncEnabled: false });
     await deleteCredentials(context.platform);
+    await updateSettings(context, { syncEnabled: false });
   });
   if (credentials) await endServerSession(credentials);
 }
@@ -61,10 +61,10 @@ export async function deleteCloudCopy(context: ServiceContext): Promise<void> {
   }
   await sync.runWhileStopped(async () => {
     await eraseAccount(credentials);
+    await deleteCredentials(platform);
     await database.runTransaction(async (transaction) => {
       await writeSettings(transaction, { syncEnabled: false, lastSyncAt: null });
       await resetReplication(transaction);
     });
-    await deleteCredentials(platform);
   });
 }
