@@ -214,7 +214,6 @@ test('acceptance 3: a reference appears as a ghost at 40%, and the slider change
   await captureScreen(page, 'capture-confirm-tags');
   await confirmTags(page);
   await page.getByRole('button', { name: 'Guide: None' }).click();
-  await captureScreen(page, 'capture-guide-menu');
   await page.getByRole('menuitem', { name: 'Grid' }).click();
   await page.getByRole('button', { name: 'Reference', exact: true }).click();
   await captureScreen(page, 'capture-reference-picker');

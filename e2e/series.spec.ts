@@ -4,6 +4,8 @@ import {
   captureScreen,
   chooseTags,
   expect,
+  getSamplePhotoPath,
+  type Device,
   openCapture,
   pressShutter,
   test,
@@ -15,6 +17,16 @@ const FACE_VIEWS = ['Frontal', 'Right oblique', 'Left oblique', 'Right profile',
 async function startSeries(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Series', exact: true }).click();
   await page.getByRole('radio', { name: new RegExp(`^${name},`) }).click();
+}
+
+/** Points the camera at a sample photo, served from disk because the test's browser is offline. */
+async function showScene({ page, dev }: Device, cameraScene: string): Promise<void> {
+  await page
+    .context()
+    .route(new RegExp(cameraScene), (route) =>
+      route.fulfill({ path: getSamplePhotoPath(cameraScene) }),
+    );
+  await dev.updateSimulation({ cameraSource: 'simulated', cameraScene });
 }
 
 test('a series advances, skips, retakes and names what is missing', async ({ page, dev }) => {
@@ -86,6 +98,7 @@ test.describe('a follow-up', () => {
   test('captures five views and saves five aligned pairs in at most 8 taps, offline', async ({
     page,
     dev,
+    device,
   }) => {
     await dev.loadSampleData(['Sofia Marchetti']);
     await page.getByRole('button', { name: /^Sofia Marchetti/ }).click();
@@ -98,8 +111,7 @@ test.describe('a follow-up', () => {
 
     await page.getByRole('button', { name: 'Repeat visit' }).click();
     for (const [index, viewName] of FACE_VIEWS.entries()) {
-      const cameraScene = `face-0-${viewName.toLowerCase().replace(' ', '-')}`;
-      await dev.updateSimulation({ cameraSource: 'simulated', cameraScene });
+      await showScene(device, `face-0-${viewName.toLowerCase().replace(' ', '-')}`);
       await expect(page.getByText(`${viewName} · ${index + 1} of 5`)).toBeVisible();
       await expect(page.getByTestId('ghost')).toBeVisible();
       if (index === 2) await captureScreen(page, 'capture-repeat-visit');

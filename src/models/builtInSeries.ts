@@ -58,7 +58,7 @@ function createViews(...outlines: OutlineName[]): BuiltInView[] {
   return outlines.map((outline) => ({ ...VIEWS_BY_OUTLINE[outline], outline }));
 }
 
-const FACE_VIEWS = createViews(
+export const FACE_VIEWS = createViews(
   'faceFrontal',
   'faceRightOblique',
   'faceLeftOblique',

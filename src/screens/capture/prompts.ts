@@ -41,7 +41,7 @@ export function confirmMissingViews(labels: string[]): Promise<boolean> {
   const list = labels.slice(0, MAX_LISTED_VIEW_COUNT).join(', ');
   return confirmAction({
     title: `${formatCount(labels.length, 'view is', 'views are')} missing`,
-    message: unlistedCount > 0 ? `${list} and ${unlistedCount} more.` : `${list}.`,
+    message: `Not taken: ${list}${unlistedCount > 0 ? ` and ${unlistedCount} more` : ''}.`,
     confirmLabel: 'Finish anyway',
     cancelLabel: 'Keep shooting',
   });

@@ -19,7 +19,7 @@ export function SeriesSettingsScreen(): ReactElement {
   return (
     <Page
       title="Series"
-      subtitle="The views that Capture takes you through, in order."
+      subtitle="Sets of views that Capture takes in order."
       onBack={navigation.goBack}
     >
       {customSeries.isError ? (

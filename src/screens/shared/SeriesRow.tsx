@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ViewGlyph } from '../../components/guides/ViewGlyph';
 import { ListRow } from '../../components/lists/ListRow';
+import { FACE_VIEWS } from '../../models/builtInSeries';
 import type { Series } from '../../models/series';
 
 interface SeriesRowProps extends Pick<
@@ -13,8 +14,11 @@ interface SeriesRowProps extends Pick<
 }
 
 export function SeriesRow({ series, ...rowProps }: SeriesRowProps): ReactElement {
-  // The face series share their first views, so a later view tells them apart.
-  const distinctViewName = series.viewNames[5] ?? series.viewNames[0] ?? null;
+  // Several series start with the face views, so the first other view tells them apart.
+  const distinctViewName =
+    series.viewNames.find((name) => !FACE_VIEWS.some((view) => view.name === name)) ??
+    series.viewNames[0] ??
+    null;
   return (
     <ListRow
       title={series.name}
