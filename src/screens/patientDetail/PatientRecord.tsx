@@ -5,11 +5,12 @@ import { View, type NativeScrollEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../components/buttons/Button';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { useAction } from '../../hooks/useAction';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { usePlan } from '../../hooks/useSettings';
 import type { ProgressiveTimeline } from '../../hooks/useVisits';
 import type { PatientProfile } from '../../models/patient';
 import { filterTimeline, type MediaFilter, type TimelineVisit } from '../../models/timeline';
+import { getPlan } from '../../services/subscription/plan';
 import { openPaywall } from '../../stores/paywallStore';
 import { useLayout } from '../../theme/useLayout';
 import { ComparisonList } from '../compare/ComparisonList';
@@ -46,7 +47,7 @@ export function PatientRecord({
 }: PatientRecordProps): ReactElement {
   const navigation = useNavigation();
   const { isTablet } = useLayout();
-  const plan = usePlan();
+  const checkPlan = useAction('Could not start selecting', getPlan);
   const scrollOffset = useSharedValue(0);
   const [tab, setTab] = useState<Tab>('visits');
   const [filter, setFilter] = useState<MediaFilter>({});
@@ -76,9 +77,10 @@ export function PatientRecord({
   }
 
   async function startSelecting(): Promise<void> {
-    // A subscription expires without a commit, so the cached plan can be outdated.
-    const { data: currentPlan } = await plan.refetch({ throwOnError: true });
-    if (!currentPlan?.isSubscribed) return openPaywall('batch');
+    // A subscription expires without a commit, so a cached plan can be outdated.
+    const outcome = await checkPlan.run();
+    if (!outcome.isSuccess) return;
+    if (!outcome.result.isSubscribed) return openPaywall('batch');
     showTab('visits');
     selection.startSelecting();
   }
