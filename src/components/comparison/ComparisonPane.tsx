@@ -15,7 +15,7 @@ const DIVIDER_WIDTH_RATIO = 0.002;
 export const MAX_DOWNSCALED_MAGNIFICATION = 1.25;
 
 /** One photo of a side-by-side comparison, or both photos combined. */
-export type PaneContent = Side | Exclude<ComparisonMode, 'side'>;
+type PaneContent = Side | Exclude<ComparisonMode, 'side'>;
 
 export function getPaneContents(mode: ComparisonMode): PaneContent[] {
   return mode === 'side' ? ['a', 'b'] : [mode];

@@ -28,7 +28,7 @@ interface DraftState {
   hasUnsavedPoints: boolean;
 }
 
-export interface ComparisonDraft extends DraftState {
+interface ComparisonDraft extends DraftState {
   controls: ComparisonControls;
   /** Returns all that is on screen now. */
   readView: () => ComparisonView;
