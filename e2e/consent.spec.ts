@@ -1,24 +1,5 @@
-import { captureScreen, dragPointer, expect, getPoint, test } from './support';
-
-const SIGNATURE_FRACTIONS = [
-  [0.15, 0.7],
-  [0.22, 0.2],
-  [0.28, 0.75],
-  [0.36, 0.45],
-  [0.44, 0.7],
-  [0.55, 0.4],
-  [0.8, 0.6],
-];
-
-async function drawSignature(page) {
-  const pad = page.getByRole('img', { name: /^Signature box/ });
-  await pad.scrollIntoViewIfNeeded();
-  await dragPointer(
-    page,
-    ...(await Promise.all(SIGNATURE_FRACTIONS.map(([x, y]) => getPoint(pad, { x, y })))),
-  );
-  await expect(pad).toHaveAccessibleName('Signature box, signed');
-}
+import { captureScreen, expect, test } from './support';
+import { drawSignature } from './support/signature';
 
 async function openConsent(page, dev) {
   await dev.loadSampleData(['Case 0417']);

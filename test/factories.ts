@@ -1,11 +1,13 @@
 import sharp from 'sharp';
 
+import type { ConsentScope } from '../src/models/consent';
 import { createCaptureTime, getLocalDate } from '../src/models/dates';
 import { getDefaultTagId } from '../src/models/derivedIds';
 import { getTemporaryPath } from '../src/models/filePaths';
 import type { MediaItem } from '../src/models/records';
 import { selectMediaItem } from '../src/db/queries/mediaItems';
 import type { ServiceContext } from '../src/services/context';
+import { recordConsent } from '../src/services/consent/consent';
 import { storeMediaItem, type NewMediaItem } from '../src/services/media/storeMediaItem';
 import { createPatient } from '../src/services/patients/patients';
 import { refreshEntitlement } from '../src/services/subscription/billing';
@@ -78,4 +80,24 @@ export async function createTestPhotos(
 export function setSubscribed(context: TestContext, isActive: boolean): Promise<void> {
   context.platform.billing.setSubscriptionActive(isActive);
   return refreshEntitlement(context);
+}
+
+/** Records a consent that the patient signed today. */
+export function recordTestConsent(
+  context: ServiceContext,
+  patientId: string,
+  scope: ConsentScope,
+): Promise<void> {
+  return recordConsent(context, patientId, {
+    scope,
+    date: getLocalDate(context.platform.clock.getTime()),
+    signerName: 'Test signer',
+    relationship: 'Patient',
+    signature: [
+      [
+        { x: 10, y: 10 },
+        { x: 90, y: 40 },
+      ],
+    ],
+  });
 }

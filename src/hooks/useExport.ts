@@ -6,6 +6,7 @@ import type { ExportFile, ExportRequest, ExportTask } from '../models/export';
 import type { Rectangle } from '../models/geometry';
 import type { ServiceContext } from '../services/context';
 import { getExportPlan, type ExportPlan } from '../services/export/exportPlan';
+import { getRecordSummary, type RecordSummary } from '../services/patientRecord/patientRecord';
 import { cancelRenderJob, submitRenderJob } from '../stores/renderJobStore';
 import { useLibraryQuery } from './useLibraryQuery';
 import { useServices } from './useServices';
@@ -15,6 +16,12 @@ export function useExportPlan(request: ExportRequest): UseQueryResult<ExportPlan
   return useLibraryQuery(['exportPlan', request], (context) => getExportPlan(context, request), {
     keepsPreviousData: true,
   });
+}
+
+export function useRecordSummary(patientId: string): UseQueryResult<RecordSummary> {
+  return useLibraryQuery(['recordSummary', patientId], (context) =>
+    getRecordSummary(context, patientId),
+  );
 }
 
 type ExportState =

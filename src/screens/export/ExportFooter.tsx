@@ -1,4 +1,5 @@
-import { useRef, type ReactElement } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
@@ -13,6 +14,12 @@ interface ExportFooterProps {
   label: string;
   progressTitle: string;
   isDisabled: boolean;
+}
+
+/** The screen stays on, because the app lock would cancel a long export. */
+function ExportProgress(props: ComponentProps<typeof ProgressPanel>): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <ProgressPanel {...props} />;
 }
 
 /** The button that starts an export, then its progress or its error. */
@@ -43,7 +50,7 @@ export function ExportFooter({
       )}
       {state.status === 'ready' && <Banner variant="success" message="Your file is ready." />}
       {state.status === 'running' ? (
-        <ProgressPanel title={progressTitle} progress={state.progress} onCancel={cancel} />
+        <ExportProgress title={progressTitle} progress={state.progress} onCancel={cancel} />
       ) : (
         <Button
           label={state.status === 'ready' ? 'Share' : label}

@@ -118,7 +118,7 @@ export function ExportPicture({
   const positionOfB = isStacked ? { top: size.height / 2, left: 0 } : { top: 0, right: 0 };
 
   return (
-    <View className="bg-white" style={{ width }}>
+    <View testID="export-picture" className="bg-white" style={{ width }}>
       {header && <HeaderBand header={header} width={width} />}
       <View className="items-center justify-center overflow-hidden" style={size}>
         <ContentPicture content={content} size={size} {...loadHandlers} />

@@ -22,13 +22,11 @@ interface SettingsProps {
   onChange: (changes: Partial<ExportOptions>) => void;
 }
 
-function ChoiceRow({ title, children }: { title: string; children: ReactElement }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-1">
-      <Text className="py-2">{title}</Text>
-      {children}
-    </View>
-  );
+function getFooter({ purpose, showsAnnotations }: ExportOptions): string | undefined {
+  if (purpose !== 'care') {
+    return 'No name, birth date or record number is printed. Redact anything in the photo that could identify the patient.';
+  }
+  return showsAnnotations ? undefined : 'Redactions are still included.';
 }
 
 export function PurposeControl({ options, isDisabled, onChange }: SettingsProps): ReactElement {
@@ -69,26 +67,9 @@ export function DrawingSettings({
   }
 
   return (
-    <ListGroup
-      footer={
-        options.purpose === 'care'
-          ? 'Redactions are always included.'
-          : 'No name, birth date or record number is printed. Redact anything in the photo that could identify the patient.'
-      }
-    >
-      {formats.length > 1 && (
-        <ChoiceRow title="Format">
-          <SegmentedControl
-            label="Format"
-            options={formats.map((value) => ({ value, label: value.toUpperCase() }))}
-            value={options.format}
-            isDisabled={isDisabled}
-            onChange={(format) => onChange({ format })}
-          />
-        </ChoiceRow>
-      )}
+    <ListGroup footer={getFooter(options)}>
       {mode && (
-        <ChoiceRow title="Mode">
+        <View className="px-3 py-1">
           <SegmentedControl
             label="Mode"
             options={MODE_OPTIONS}
@@ -96,7 +77,19 @@ export function DrawingSettings({
             isDisabled={isDisabled}
             onChange={(nextMode) => onChange({ mode: nextMode })}
           />
-        </ChoiceRow>
+        </View>
+      )}
+      {formats.length > 1 && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-1 pl-4 pr-3">
+          <Text>Format</Text>
+          <SegmentedControl
+            label="Format"
+            options={formats.map((value) => ({ value, label: value.toUpperCase() }))}
+            value={options.format}
+            isDisabled={isDisabled}
+            onChange={(format) => onChange({ format })}
+          />
+        </View>
       )}
       {renderSwitch('showsLabels', 'Dates and location')}
       {renderSwitch('showsAnnotations', 'Annotations')}
