@@ -14,6 +14,7 @@ const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SC
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   onBack?: PressHandler;
   backIcon?: keyof typeof BACK_LABELS;
   /** The variant of the back button. */
@@ -25,6 +26,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleLineCount = 1,
   onBack,
   backIcon = 'back',
   variant = 'card',
@@ -55,7 +57,12 @@ export function ScreenHeader({
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="footnote" tone="secondary" {...SINGLE_LINE_PROPS}>
+          <Text
+            variant="footnote"
+            tone="secondary"
+            {...SINGLE_LINE_PROPS}
+            numberOfLines={subtitleLineCount}
+          >
             {subtitle}
           </Text>
         )}

@@ -38,6 +38,7 @@ export function CaptureHeader({
         <ScreenHeader
           title={patient.displayName}
           subtitle={formatPatientIdentifiers(patient)}
+          subtitleLineCount={2}
           variant="glass"
           backIcon="close"
           onBack={onClose}

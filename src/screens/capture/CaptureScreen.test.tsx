@@ -25,7 +25,7 @@ function createCameraPlatform() {
   let recording = createDeferred();
   const handle = {
     takePhoto: () => writeTestPhoto({ platform }),
-    recordVideo: jest.fn(async (_maxByteCount: number) => {
+    recordVideo: jest.fn(async () => {
       recording = createDeferred();
       await recording.promise;
       return writeTestPhoto({ platform });
