@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'nativewind',
   'standard-navigation',
+  'exifreader',
   'jose',
   'uuid',
   'react-error-boundary',

@@ -10,3 +10,4 @@ export { dragPointer, dragWithin, getBounds, getPoint } from './gestures';
 export { waitUntilSettled } from './settling';
 export { VIEWPORTS } from './viewports';
 export { countCommits, installCommitCounter } from './reactCommits';
+export { confirmImport, openImport, pickImportFiles } from './import';

@@ -45,11 +45,9 @@ export function createQuadrantImage({ orientation = 1, exif = {} }: ImageOptions
     (index) => QUADRANT_COLORS[index] ?? [],
   );
   const { width, height } = UPRIGHT_SIZE;
+  const storedSize = orientation < 5 ? UPRIGHT_SIZE : { width: height, height: width };
   return sharp(Buffer.from(pixels ?? []), { raw: { width: 2, height: 2, channels: 3 } })
-    .resize(...(orientation < 5 ? [width, height] : [height, width]), {
-      fit: 'fill',
-      kernel: 'nearest',
-    })
+    .resize({ ...storedSize, fit: 'fill', kernel: 'nearest' })
     .withMetadata({ orientation })
     .withExif({ IFD2: exif, IFD3: GPS_TAGS });
 }

@@ -165,7 +165,7 @@ export function ImportReviewSheet({
           selectedId={tagIds[picker]}
           onSelect={(tagId) => {
             setTagIds({ ...tagIds, [picker]: tagId });
-            setPicker(null);
+            setPicker(picker === 'location' && !procedureId ? 'procedure' : null);
           }}
           onClose={() => setPicker(null)}
         />

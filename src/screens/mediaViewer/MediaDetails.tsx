@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListGroup } from '../../components/lists/ListGroup';
@@ -18,7 +18,7 @@ import type { SyncState } from '../../models/media';
 import type { PatientProfile } from '../../models/patient';
 import type { MediaItem, MediaPreview } from '../../models/records';
 import { formatByteCount } from '../../models/text';
-import { DetailEditor, type DetailField } from './DetailEditor';
+import type { DetailField } from './DetailEditor';
 
 const SYNC_STATE_LABELS: Record<SyncState, string> = {
   local: 'Waiting to sync',
@@ -50,6 +50,7 @@ interface MediaDetailsProps {
   item: MediaPreview;
   visitDate: CalendarDate;
   hasHeading?: boolean;
+  onEdit: (field: DetailField) => void;
 }
 
 export function MediaDetails({
@@ -57,16 +58,15 @@ export function MediaDetails({
   item,
   visitDate,
   hasHeading,
+  onEdit,
 }: MediaDetailsProps): ReactElement {
   const { data: storedItem } = useMediaItem(item.id);
   const { data: settings } = useSettings();
   const locationNames = useTagNames('location');
   const procedureNames = useTagNames('procedure');
-  // The edit keeps its item, so it cannot apply to another one that sync moves into view.
-  const [edit, setEdit] = useState<{ field: DetailField; item: MediaPreview } | null>(null);
 
   function renderRow(field: DetailField, label: string, value = 'Not set'): ReactElement {
-    return <ListRow overline={label} title={value} onPress={() => setEdit({ field, item })} />;
+    return <ListRow overline={label} title={value} onPress={() => onEdit(field)} />;
   }
 
   return (
@@ -88,7 +88,6 @@ export function MediaDetails({
       <Text variant="footnote" tone="secondary" className="min-h-[18px] px-4">
         {storedItem && settings && formatFileSummary(storedItem, settings.syncEnabled)}
       </Text>
-      {edit && <DetailEditor {...edit} patientId={patient.id} onClose={() => setEdit(null)} />}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import type { PatientProfile } from '../../models/patient';
 import type { MediaPreview } from '../../models/records';
 import type { TimelineVisit } from '../../models/timeline';
 import { useLayout } from '../../theme/useLayout';
+import { DetailEditor, type DetailField } from './DetailEditor';
 import { Filmstrip } from './Filmstrip';
 import { MediaDetails } from './MediaDetails';
 import { MediaPager } from './MediaPager';
@@ -41,13 +42,20 @@ export function MediaViewer({
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [isPanelOpen, setIsPanelOpen] = useState(isSplit);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The edit keeps its item, so it cannot apply to another one that sync moves into view.
+  const [edit, setEdit] = useState<{ field: DetailField; item: MediaPreview } | null>(null);
 
   // A video's player takes the tap that would bring the controls back.
   const showsControls = !areControlsHidden || item.kind === 'video';
   const showsPanel = isTablet && isPanelOpen && showsControls;
   const visitDate = timeline.find(({ id }) => id === item.visitId)?.date ?? getCaptureDate(item);
   const visitDay = formatVisitDay(timeline.at(-1)?.date ?? visitDate, visitDate);
-  const detailsProps = { patient, item, visitDate };
+  const detailsProps = {
+    patient,
+    item,
+    visitDate,
+    onEdit: (field: DetailField) => setEdit({ field, item }),
+  };
 
   return (
     <>
@@ -108,6 +116,7 @@ export function MediaViewer({
           <MediaDetails {...detailsProps} />
         </Sheet>
       )}
+      {edit && <DetailEditor {...edit} patientId={patient.id} onClose={() => setEdit(null)} />}
     </>
   );
 }

@@ -1,4 +1,6 @@
-import { load, type ExpandedTags } from 'exifreader';
+import { createReader, type ExpandedTags } from 'exifreader/core';
+import * as formats from 'exifreader/formats';
+import * as groups from 'exifreader/groups';
 
 import type { CaptureTime } from '../../models/dates';
 import { AppError } from '../../models/errors';
@@ -18,22 +20,19 @@ export interface ImageMetadata extends Size {
   captureTime: CaptureTime | null;
 }
 
-function loadTags(bytes: Uint8Array): ExpandedTags {
-  // XMP needs a DOMParser, which Hermes lacks, so the groups are listed.
-  return load(bytes, {
-    expanded: true,
-    includeTags: {
-      file: true,
-      png: ['Image Width', 'Image Height'],
-      gif: true,
-      riff: true,
-      exif: [
-        ...['DateTimeOriginal', 'OffsetTimeOriginal', 'DateTimeDigitized', 'OffsetTimeDigitized'],
-        ...['ImageWidth', 'ImageLength'],
-      ],
-    },
-  });
-}
+/** The default entry needs Node's modules, and the XMP group a DOMParser. Hermes has neither. */
+const reader = createReader({
+  formats: [
+    formats.jpeg,
+    formats.png,
+    formats.heic,
+    formats.avif,
+    formats.webp,
+    formats.gif,
+    formats.tiff,
+  ],
+  groups: [groups.exif],
+});
 
 /** ExifReader reports the size of an extended WebP only. */
 function getSimpleWebpSize(view: DataView): Size {
@@ -89,9 +88,9 @@ function getCaptureTime({ exif }: ExpandedTags): CaptureTime | null {
   );
 }
 
-function parseImageMetadata(bytes: Uint8Array): ImageMetadata {
+async function parseImageMetadata(bytes: Uint8Array): Promise<ImageMetadata> {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const tags = loadTags(bytes);
+  const tags = await reader.load(bytes);
   const size = getStoredSize(tags, view);
   if (!(size.width > 0 && size.height > 0)) throw new Error('The header has no image size');
   const isWholeJpeg = tags.file?.FileType?.value === 'jpeg' && bytes.length < MAX_READ_BYTE_COUNT;
@@ -103,7 +102,7 @@ function parseImageMetadata(bytes: Uint8Array): ImageMetadata {
 export async function readImageMetadata(files: FileStore, path: string): Promise<ImageMetadata> {
   const bytes = await files.readBytes(path, { offset: 0, length: MAX_READ_BYTE_COUNT });
   try {
-    return parseImageMetadata(bytes);
+    return await parseImageMetadata(bytes);
   } catch (cause) {
     throw new AppError('unreadable-file', `${path} is not a readable image`, { cause });
   }

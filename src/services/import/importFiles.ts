@@ -134,7 +134,7 @@ export async function importFiles(
     onProgress?.(index, selection.candidates.length);
     const copies: TemporaryCopies = [candidate];
     try {
-      throwIfCancelled(signal);
+      if (signal) throwIfCancelled(signal);
       result.importedItems.push(await importFile(context, candidate, options, copies));
     } catch (error) {
       result.skippedFiles.push({ fileName: candidate.fileName, reason: getSkipReason(error) });
