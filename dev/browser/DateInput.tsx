@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 
 import type { DatePickerProps } from '../../src/platform/types';
+import { useIsDark } from '../../src/theme/ThemeProvider';
 
 /** Looks like the compact iOS picker and opens the browser's own calendar. */
 export function DateInput({
@@ -11,7 +11,7 @@ export function DateInput({
   accessibilityLabel,
   onChange,
 }: DatePickerProps): ReactElement {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   return (
     <input
       type={mode}

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { Touchable } from '../../components/buttons/Touchable';
 import { Text } from '../../components/text/Text';
+import { useIsDark } from '../../theme/ThemeProvider';
 import type { DatePickerProps } from '../types';
 
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -25,6 +26,7 @@ export function NativeDatePicker({
   accessibilityLabel,
   onChange,
 }: DatePickerProps): ReactElement {
+  const isDark = useIsDark();
   const pickerProps = {
     mode,
     value: parseValue(mode, value),
@@ -35,7 +37,12 @@ export function NativeDatePicker({
 
   if (Platform.OS === 'ios') {
     return (
-      <DateTimePicker {...pickerProps} display="compact" accessibilityLabel={accessibilityLabel} />
+      <DateTimePicker
+        {...pickerProps}
+        themeVariant={isDark ? 'dark' : 'light'}
+        display="compact"
+        accessibilityLabel={accessibilityLabel}
+      />
     );
   }
 
