@@ -7,6 +7,7 @@ import {
   expect,
   getBounds,
   getPoint,
+  readDownload,
   readPixels,
   test,
   VIEWPORTS,
@@ -210,6 +211,31 @@ test('measures an area, refuses an ambiguous distance and drops the numbers with
   await pressButton(page, 'Scale');
   await pressButton(page, 'Remove scale');
   await expect(getPhoto(page).getByText('mm')).toHaveCount(0);
+});
+
+test('exports the layers of a rotated photo where they were drawn', async ({ page }) => {
+  await page.getByRole('button', { name: 'José Álvarez, ' }).click();
+  await page
+    .getByRole('button', { name: /^Photo, / })
+    .first()
+    .click();
+  await pressButton(page, 'Rotate');
+  await pressButton(page, 'Annotate');
+  await drawLayer(page, 'Redact', { x: 0.1, y: 0.1 }, { x: 0.4, y: 0.2 });
+  await drawLayer(page, 'Arrow', { x: 0.5, y: 0.15 }, { x: 0.9, y: 0.15 });
+  await pressButton(page, 'Text');
+  await tapPhoto(page, { x: 0.6, y: 0.8 });
+  await enterText(page, 'Label text', 'Granulating edge, measured again after debridement 縫合');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Share');
+  const { bytes } = await readDownload(page, () => pressButton(page, 'Export PNG'));
+
+  // The photo fills the picture below its header.
+  const { width, height, getColor } = await readPixels(bytes);
+  const y = height - 0.85 * ((4 / 3) * width);
+  expect(getColor(0.25 * width, y)).toEqual([0, 0, 0]);
+  expect(getColor(0.7 * width, y)).toEqual([255, 204, 0]);
 });
 
 test('shows the stroke and the magnifier while the finger is down', async ({ page }) => {

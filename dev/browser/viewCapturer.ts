@@ -29,10 +29,21 @@ async function switchToBlobUrl(image: HTMLImageElement): Promise<() => Promise<v
 }
 
 /**
+ * html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block.
+ * All captured text would then sit too low.
+ */
+function restoreBaselineProbe(): void {
+  const style = document.createElement('style');
+  style.textContent = 'body > div > span + img { display: inline; }';
+  document.head.append(style);
+}
+
+/**
  * view-shot draws a copy of the page in a frame that the file service worker does not control, so
  * the photos of a view are blob URLs while it is captured.
  */
 export function createBrowserViewCapturer(files: BrowserFileStore): ViewCapturer {
+  restoreBaselineProbe();
   const capturer = createViewCapturer(files, () => crypto.randomUUID());
   return {
     async captureView(view, format) {

@@ -16,9 +16,9 @@ export type LayerDrag = { layer: AnnotationLayer; layerIndex: number | null } & 
 /** Appends `point`, and halves a very long trace so that a frame's work stays bounded. */
 export function extendTrace(trace: Point[], point: Point): Point[] {
   'worklet';
-  const keptPoints =
+  const retainedPoints =
     trace.length < MAX_TRACE_LENGTH ? trace : trace.filter((_, index) => index % 2 === 0);
-  return [...keptPoints, point];
+  return [...retainedPoints, point];
 }
 
 function clampPoint({ x, y }: Point, bounds: Size): Point {

@@ -1,13 +1,13 @@
 import { createLayer, createTextLayer } from '../../test/annotationFactories';
 import type { AnnotationLayer } from './annotation';
-import { findLayerIndex, placeLayers } from './layerSelection';
+import { findLayerIndex, projectLayers } from './layerSelection';
 
 const PHOTO = { width: 800, height: 600, rotationDegrees: 0 } as const;
 const CIRCLE = createLayer('circle', [400, 300], [600, 300]);
 const ARROW = createLayer('arrow', [350, 300], [450, 300]);
 
 function findIndex(layers: AnnotationLayer[], x: number, y: number): number | null {
-  return findLayerIndex(placeLayers({ layers, calibration: null }, PHOTO, PHOTO), { x, y }, 20);
+  return findLayerIndex(projectLayers({ layers, calibration: null }, PHOTO, PHOTO), { x, y }, 20);
 }
 
 it('prefers a stroke to the circle around it', () => {

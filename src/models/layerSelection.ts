@@ -6,16 +6,16 @@ import { transformLayer } from './layerShapes';
 import { getPolylineDistance } from './polyline';
 import { getDisplayTransform, type PhotoGeometry } from './transform';
 
-export interface PlacedLayer {
+export interface ProjectedLayer {
   layer: AnnotationLayer;
   label: LayerLabel | null;
 }
 
-export function placeLayers(
+export function projectLayers(
   { layers, calibration }: AnnotationContent,
   photo: PhotoGeometry,
   viewSize: Size,
-): PlacedLayer[] {
+): ProjectedLayer[] {
   const transform = getDisplayTransform(photo, viewSize);
   return layers.map((layer) => ({
     layer: transformLayer(transform, layer),
@@ -27,7 +27,7 @@ function getCenteredBox(center: Point, size: Size): Rectangle {
   return { x: center.x - size.width / 2, y: center.y - size.height / 2, ...size };
 }
 
-export function getLayerBox({ layer, label }: PlacedLayer): Rectangle {
+export function getLayerBox({ layer, label }: ProjectedLayer): Rectangle {
   const [start, end] = layer.points;
   if (layer.type === 'text' && label) return getCenteredBox(label.center, label.size);
   if (layer.type !== 'circle' || !start || !end) return getBoundingBox(layer.points);
@@ -55,11 +55,11 @@ function getStrokeDistance(point: Point, { type, points }: AnnotationLayer): num
  * circle or outline around `point`; or null.
  */
 export function findLayerIndex(
-  placedLayers: PlacedLayer[],
+  projectedLayers: ProjectedLayer[],
   point: Point,
   tolerance: number,
 ): number | null {
-  const distances = placedLayers.map(({ layer, label }) =>
+  const distances = projectedLayers.map(({ layer, label }) =>
     Math.min(
       getStrokeDistance(point, layer),
       label ? getBoxDistance(point, getCenteredBox(label.center, label.size)) : Infinity,
@@ -67,10 +67,10 @@ export function findLayerIndex(
   );
   const minDistance = Math.min(...distances);
   if (minDistance <= tolerance) return distances.lastIndexOf(minDistance);
-  const enclosingIndex = placedLayers.findLastIndex(
-    (placed) =>
-      ['circle', 'outline'].includes(placed.layer.type) &&
-      getBoxDistance(point, getLayerBox(placed)) === 0,
+  const enclosingIndex = projectedLayers.findLastIndex(
+    (projected) =>
+      ['circle', 'outline'].includes(projected.layer.type) &&
+      getBoxDistance(point, getLayerBox(projected)) === 0,
   );
   return enclosingIndex === -1 ? null : enclosingIndex;
 }

@@ -40,7 +40,11 @@ function roundMeasuredValue(value: number): number {
   return Number(value.toFixed(magnitude < 100 ? 1 : 0));
 }
 
+export function formatMeasuredValue(value: number): string {
+  return roundMeasuredValue(value).toLocaleString('en-US');
+}
+
 /** Returns, for example, "12.5 mm" or "1,240 mm²". */
 export function formatMeasurement({ kind, value }: Measurement): string {
-  return `${roundMeasuredValue(value).toLocaleString('en-US')} ${MEASUREMENT_UNITS[kind]}`;
+  return `${formatMeasuredValue(value)} ${MEASUREMENT_UNITS[kind]}`;
 }

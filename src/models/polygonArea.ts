@@ -20,9 +20,8 @@ function getCoveredLength(crossings: Crossing[]): number {
 }
 
 /**
- * Returns the area that the nonzero fill rule covers, which is the area tinted on screen: both
- * lobes of a figure eight count, and a region traced twice counts once. The shoelace formula would
- * cancel the first and double the second.
+ * Returns the area that the nonzero fill rule covers: both lobes of a figure eight count, and a
+ * region traced twice counts once. The shoelace formula would cancel the first and double the second.
  */
 export function getPolygonArea(points: Point[]): number {
   const box = getBoundingBox(points);

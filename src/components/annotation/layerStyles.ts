@@ -4,7 +4,6 @@ import type { AnnotationLayer } from '../../models/annotation';
 
 export const REDACTION_COLOR = '#000000';
 
-const OUTLINE_FILL_OPACITY = 0.14;
 const HALO_UNITS = 2;
 const LIGHT_LUMA = 140;
 
@@ -17,20 +16,19 @@ export function isLightColor(color: string): boolean {
 /** Returns a layer's paths from back to front: a contrasting halo keeps the stroke visible on any skin. */
 export function getPathStyles({ type, color, width }: AnnotationLayer, unit: number): PathProps[] {
   if (type === 'redaction') return [{ fill: REDACTION_COLOR }];
-  const joints = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  // An outline is not filled, because a tint would falsify the color of the tissue.
+  const lineStyle = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return [
     {
-      ...joints,
-      fill: 'none',
+      ...lineStyle,
       stroke: isLightColor(color) ? 'black' : 'white',
       strokeOpacity: 0.45,
       strokeWidth: (width + HALO_UNITS) * unit,
     },
     {
-      ...joints,
+      ...lineStyle,
       testID: `${type}-stroke`,
-      fill: type === 'outline' ? color : 'none',
-      fillOpacity: OUTLINE_FILL_OPACITY,
+
       stroke: color,
       strokeWidth: width * unit,
     },

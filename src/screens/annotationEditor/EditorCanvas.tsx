@@ -9,7 +9,7 @@ import { Magnifier } from '../../components/media/Magnifier';
 import { useZoom } from '../../components/media/useZoom';
 import { fitSize, getDisplayedSize, type Point, type Size } from '../../models/geometry';
 import { applyDrag } from '../../models/layerDrag';
-import { placeLayers } from '../../models/layerSelection';
+import { projectLayers } from '../../models/layerSelection';
 import type { MediaItem } from '../../models/records';
 import { formatCount } from '../../models/text';
 import { getDisplayTransform, invertTransform, transformPoint } from '../../models/transform';
@@ -62,7 +62,7 @@ export function EditorCanvas({ item, editor, containerSize }: EditorCanvasProps)
   const restingLayers = layers.filter((_, index) => index !== drag?.layerIndex);
   if (calibrationLine && !drag) restingLayers.push(calibrationLine);
   const markedLayer = drag ? null : (calibrationLine ?? editor.selection?.layer);
-  const [placedLayer] = placeLayers(
+  const [projectedLayer] = projectLayers(
     { layers: markedLayer ? [markedLayer] : [], calibration },
     photo,
     contentSize,
@@ -86,7 +86,7 @@ export function EditorCanvas({ item, editor, containerSize }: EditorCanvasProps)
             size={contentSize}
           />
         )}
-        {placedLayer && <SelectionMarks placedLayer={placedLayer} viewport={viewport} />}
+        {projectedLayer && <SelectionMarks projectedLayer={projectedLayer} viewport={viewport} />}
       </Animated.View>
     );
   }

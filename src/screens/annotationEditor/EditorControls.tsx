@@ -15,7 +15,7 @@ const TOOLS = ['select', ...LAYER_TYPES] as const;
 /** The window width from which the three option bars share a row. */
 const WIDE_LAYOUT_WIDTH = 740;
 
-/** Acts on the selected layer, and otherwise leads to the calibration. */
+/** Acts on the selected layer, or else leads to the calibration. Every variant has one width. */
 function ActionBar({ editor }: { editor: Editor }): ReactElement {
   const { selection, content } = editor;
   if (!selection) {
@@ -23,6 +23,7 @@ function ActionBar({ editor }: { editor: Editor }): ReactElement {
       <Toolbar label="Measurement">
         <ToolbarItem
           icon={content.calibration ? 'checkCircle' : 'calibrate'}
+          className="min-w-[136px]"
           label={content.calibration ? 'Scale' : 'Set scale'}
           tone={content.calibration ? 'capture' : 'label'}
           onPress={() => editor.selectTool('calibrate')}
@@ -37,6 +38,7 @@ function ActionBar({ editor }: { editor: Editor }): ReactElement {
         <ToolbarItem
           icon="edit"
           label="Edit text"
+          className="w-[68px]"
           labelPosition="hidden"
           onPress={() => editor.setSheet({ kind: 'label', ...selection })}
         />
@@ -44,6 +46,7 @@ function ActionBar({ editor }: { editor: Editor }): ReactElement {
       <ToolbarItem
         icon="trash"
         label="Delete"
+        className={isText ? 'w-[68px]' : 'min-w-[136px]'}
         labelPosition={isText ? 'hidden' : 'beside'}
         tone="destructive"
         onPress={() => editor.deleteLayer(selection.layerIndex)}
@@ -100,7 +103,7 @@ export function EditorControls({ editor }: { editor: Editor }): ReactElement {
         </Text>
       </View>
       <View
-        className={clsx('items-center gap-2', isWide ? 'flex-row justify-center' : 'min-h-[108px]')}
+        className={clsx('items-center justify-center gap-2', isWide ? 'flex-row' : 'min-h-[108px]')}
       >
         {tool === 'calibrate' ? (
           <CalibrationBar editor={editor} />
@@ -109,9 +112,7 @@ export function EditorControls({ editor }: { editor: Editor }): ReactElement {
             <ColorBar editor={editor} isDisabled={isStyleFixed} />
             <View className="flex-row gap-2">
               <WidthBar editor={editor} isDisabled={isStyleFixed} />
-              <View className="w-[150px] flex-row justify-center">
-                <ActionBar editor={editor} />
-              </View>
+              <ActionBar editor={editor} />
             </View>
           </>
         )}

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import type { Point } from '../../models/geometry';
 import { getHandleIndexes } from '../../models/layerDrag';
-import { getLayerBox, type PlacedLayer } from '../../models/layerSelection';
+import { getLayerBox, type ProjectedLayer } from '../../models/layerSelection';
 import type { Viewport } from '../../models/viewport';
 
 const HANDLE_SIZE = 26;
@@ -35,13 +35,13 @@ function Handle({
 }
 
 interface SelectionMarksProps {
-  placedLayer: PlacedLayer;
+  projectedLayer: ProjectedLayer;
   viewport: SharedValue<Viewport>;
 }
 
 /** The handles of the selected layer, or a frame around one that has none. */
-export function SelectionMarks({ placedLayer, viewport }: SelectionMarksProps): ReactElement {
-  const { layer } = placedLayer;
+export function SelectionMarks({ projectedLayer, viewport }: SelectionMarksProps): ReactElement {
+  const { layer } = projectedLayer;
   const handles = getHandleIndexes(layer).flatMap((index) => layer.points[index] ?? []);
   if (handles.length > 0) {
     return (
@@ -52,7 +52,7 @@ export function SelectionMarks({ placedLayer, viewport }: SelectionMarksProps): 
       </>
     );
   }
-  const { x, y, width, height } = getLayerBox(placedLayer);
+  const { x, y, width, height } = getLayerBox(projectedLayer);
   const frame = {
     left: x - FRAME_MARGIN,
     top: y - FRAME_MARGIN,

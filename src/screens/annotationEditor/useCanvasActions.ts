@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { COINCIDENT_POINTS_MESSAGE, type AnnotationLayer } from '../../models/annotation';
 import type { Point, Size } from '../../models/geometry';
 import { findHandleIndex, finishDrag, type LayerDrag } from '../../models/layerDrag';
-import { findLayerIndex, placeLayers } from '../../models/layerSelection';
+import { findLayerIndex, projectLayers } from '../../models/layerSelection';
 import { getDisplayTransform, transformPoint, type PhotoGeometry } from '../../models/transform';
 import type { Viewport } from '../../models/viewport';
 import { showToast } from '../../stores/toastStore';
@@ -45,9 +45,9 @@ export function useCanvasActions(
   }
 
   function findLayer(point: Point): Editor['selection'] {
-    const placedLayers = placeLayers(content, photo, contentSize);
+    const projectedLayers = projectLayers(content, photo, contentSize);
     const layerIndex = findLayerIndex(
-      placedLayers,
+      projectedLayers,
       transformPoint(transform, point),
       TOUCH_TOLERANCE / viewport.get().scale,
     );

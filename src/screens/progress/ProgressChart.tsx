@@ -15,7 +15,7 @@ import { formatDate } from '../../models/dates';
 import type { Size } from '../../models/geometry';
 import { createPolylinePath } from '../../models/layerShapes';
 import {
-  formatMeasurement,
+  formatMeasuredValue,
   MEASUREMENT_UNITS,
   type MeasurementKind,
 } from '../../models/measurement';
@@ -101,7 +101,7 @@ function ChartDrawing({
             fontSize={13}
             fill={colors.label}
           >
-            {formatMeasurement({ kind, value })}
+            {formatMeasuredValue(value)}
           </SvgText>
           <SvgText {...axisFont} x={x} y={baselineY + 20} textAnchor="middle">
             {formatDate(date)}

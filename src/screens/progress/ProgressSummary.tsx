@@ -17,7 +17,7 @@ const MEASURING_STEPS: Record<MeasurementKind, string> = {
 
 function MeasuringGuide({ kind }: { kind: MeasurementKind }): ReactElement {
   const steps = [
-    'Choose a photo below that has a ruler in it.',
+    'Choose a photo below that shows a ruler.',
     'Tap Set scale, drag between two marks on the ruler and enter their distance.',
     MEASURING_STEPS[kind],
   ];
