@@ -166,6 +166,7 @@ test('the chip names each server fault, and leaving the account keeps the record
     await dev.setServerFault('refuse');
     await dev.suspendApp(0);
     await expect(statusSheet.getByText('Refused by the server')).toHaveCount(3);
+    await expect(getChip(page)).toHaveText(/Sync error/);
     await captureScreen(page, 'sync-refused');
     await dev.setServerFault('none');
     await clickButton(statusSheet, 'Retry');
@@ -203,9 +204,7 @@ test('the chip names each server fault, and leaving the account keeps the record
     await clickButton(page.getByRole('alertdialog'), 'Delete');
     await clickButton(page, 'Set up sync');
     await signIn(page, 'Dr. Jonas Lindqvist');
-    await expect(
-      page.getByText('Its 1 patient and 1 photo or video would be uploaded.'),
-    ).toBeVisible();
+    await expect(page.getByText('1 patient and 1 photo or video would be uploaded.')).toBeVisible();
     await captureScreen(page, 'sync-switch-account');
     await clickButton(page, 'Upload to this account');
     await expect

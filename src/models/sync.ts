@@ -28,9 +28,11 @@ export interface SyncActivity {
   retryAfterMs: number;
   /** True while rows are exchanged, also when there turn out to be none. */
   isReplicating: boolean;
+  /** True while a pull has further pages, whose number is unknown. */
+  hasMorePages: boolean;
   /** True while any worker runs. */
   isBusy: boolean;
-  /** Rows and files transferred since the engine was last idle. */
+  /** Rows sent and files transferred since the engine was last idle. */
   completedCount: number;
   /** From 0 to 1 by media id, for the originals in transit. */
   transferProgress: Readonly<Record<string, number>>;
@@ -76,7 +78,7 @@ export function getSyncStatus(
       progress: Math.min((completedCount + partialCount) / totalCount, 1),
     };
   }
-  if (!hasSynced || (isBusy && completedCount > 0)) return { state: 'syncing', progress: null };
+  if (!hasSynced || (isBusy && activity.hasMorePages)) return { state: 'syncing', progress: null };
   if (backlog.refusedCount + backlog.rejectedCount + failedDownloadIds.length > 0)
     return { state: 'refused' };
   return { state: incomingCount > 0 ? 'waiting' : 'synced' };

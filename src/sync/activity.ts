@@ -10,6 +10,7 @@ export function createActivityStore(): ActivityStore {
     failureCount: 0,
     retryAfterMs: 0,
     isReplicating: false,
+    hasMorePages: false,
     isBusy: false,
     completedCount: 0,
     transferProgress: {},

@@ -1,6 +1,5 @@
 import type { PullResponse } from '../../protocol/sync';
 import { mergeRecords } from '../db/queries/recordMerge';
-import { addCompletedCount } from './activity';
 import { decryptRecord } from './encryption';
 import { settleAll, yieldToEventLoop } from './promises';
 import type { SyncSession } from './session';
@@ -22,7 +21,7 @@ async function applyPage(session: SyncSession, page: PullResponse): Promise<void
       rejectedRecordCount: state.rejectedRecordCount + decrypted.length - records.length,
     };
   });
-  addCompletedCount(session.activity, records.length);
+  session.activity.setState({ hasMorePages: page.hasMore });
 }
 
 /** Pulls every page after the cursor, fetching each while the previous one is saved. */

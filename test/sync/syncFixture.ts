@@ -100,3 +100,11 @@ export async function expectConverged(
     await expectLibraryIntact(device);
   }
 }
+
+/** Syncs, and asserts that the device has exactly the records and files that it had. */
+export async function syncWithoutLocalChange(device: TestContext): Promise<void> {
+  const expectedRecords = await readAllRecords(device);
+  await syncDevices(device);
+  expect(await readAllRecords(device)).toEqual(expectedRecords);
+  await expectLibraryIntact(device);
+}

@@ -40,6 +40,9 @@ async function selectCounts<Name extends string>(
   ) as Record<Name, number>;
 }
 
+/** Means `is not null`, for which SQLite would scan the table instead of searching the index. */
+const IS_SET = sql`>= ''`;
+
 const COUNT_MISSING_ORIGINALS = sql`select count(*) from media_items where file_uri is null`;
 
 export function countLibraryContents(queryable: Queryable): Promise<LibraryContents> {
@@ -56,10 +59,10 @@ export function countSyncBacklog(queryable: Queryable): Promise<SyncBacklog> {
     recordCount: sql`select count(*) from outbox where refusal_reason is null`,
     uploadCount: sql`select (select count(*) from upload_jobs where refusal_reason is null)
       - (select count(*) from outbox cross join upload_jobs on media_id = record_id
-        where outbox.refusal_reason is not null and upload_jobs.refusal_reason is null)`,
+        where outbox.refusal_reason ${IS_SET} and upload_jobs.refusal_reason is null)`,
     downloadCount: COUNT_MISSING_ORIGINALS,
-    refusedCount: sql`select count(*) from (select record_id from outbox where refusal_reason is not null
-      union select media_id from upload_jobs where refusal_reason is not null)`,
+    refusedCount: sql`select count(distinct record_id) from (select record_id from outbox where refusal_reason ${IS_SET}
+      union all select media_id from upload_jobs where refusal_reason ${IS_SET})`,
     rejectedCount: sql`select rejected_record_count from sync_state`,
     deferredCount: sql`select count(*) from deferred_records`,
   });
@@ -116,7 +119,7 @@ export async function selectQueueEntries(
   limit: number,
 ): Promise<{ refused: QueueEntryPage; waiting: QueueEntryPage }> {
   const hasFailed = isInList(mediaItems.id, failedDownloadIds);
-  const refusedEntries = sql`${selectOutgoingEntries(sql`is not null`)}
+  const refusedEntries = sql`${selectOutgoingEntries(IS_SET)}
     union all select id, 'mediaItem', 'download', 'download_damaged'
     from media_items where file_uri is null and ${hasFailed}`;
   const waitingEntries = sql`${selectOutgoingEntries(sql`is null`)}

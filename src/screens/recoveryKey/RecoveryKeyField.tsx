@@ -9,7 +9,7 @@ interface RecoveryKeyFieldProps {
   error?: string;
 }
 
-/** Validate `value` with `recoveryKeySchema`. The keyboard neither corrects nor learns the key. */
+/** Validate `value` with `recoveryKeySchema`. */
 export function RecoveryKeyField(props: RecoveryKeyFieldProps): ReactElement {
   return (
     <ListGroup footer="14 groups of 4 characters. Capitals, spaces and hyphens do not matter.">

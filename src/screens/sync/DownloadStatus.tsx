@@ -17,7 +17,7 @@ const PROBLEM_TEXTS: Partial<Record<SyncProblem, string>> = {
   offline: 'Offline. It will download when you are connected.',
   'signed-out': 'Sign in to sync to download it.',
   'key-mismatch': 'Enter your recovery key to download it.',
-  'device-full': 'Free some space on this device to download it.',
+  'device-full': 'Free some space to download it.',
   'server-error': 'The server is not answering. It will try again.',
 };
 

@@ -24,6 +24,7 @@ function StatusAction({ state, onSignIn }: StatusActionProps): ReactNode {
 
   switch (state) {
     case 'off':
+    case 'syncing':
       return null;
     case 'signed-out':
     case 'key-mismatch':

@@ -33,15 +33,22 @@ export function SwitchAccountStep({
 }: SwitchAccountStepProps): ReactElement {
   const { previousAccount, patientCount, itemCount, missingOriginalCount } = accountSwitch;
   const contents = `${formatCount(patientCount, 'patient')} and ${formatCount(itemCount, 'photo or video', 'photos and videos')}`;
+  const isRecreated =
+    account.email !== null &&
+    account.email === previousAccount.email &&
+    account.serverUrl === previousAccount.serverUrl;
+  const reason = isRecreated
+    ? 'The cloud copy that this device last synced with has been deleted.'
+    : 'This device last synced with another account, or with one that has been deleted.';
   return (
     <>
       <IntroHeader
         icon="cloudUpload"
         title="Upload to this account?"
-        message={`This device last synced with another account, or with one that has been deleted since. Its ${contents} would be uploaded.`}
+        message={`${reason} ${contents} would be uploaded.`}
       />
       <ListGroup>
-        <AccountRow label="Last synced with" account={previousAccount} />
+        {!isRecreated && <AccountRow label="Last synced with" account={previousAccount} />}
         <AccountRow label="Signed in now" account={account} />
       </ListGroup>
       {missingOriginalCount > 0 && (
