@@ -106,10 +106,13 @@ export function ComparisonPane({
       {content === 'slider' && (
         <>
           {renderPhoto('b')}
-          <Animated.View style={[styles.layer, styles.pane, paneStyles.clip]}>
-            <Animated.View style={[styles.layer, paneStyles.clipContent]}>
-              {renderPhoto('a')}
-            </Animated.View>
+          <Animated.View style={[styles.layer, paneStyles.clip]}>
+            {/* A view of its own, because a browser's capture clips before it transforms. */}
+            <View style={[styles.layer, styles.pane]}>
+              <Animated.View style={[styles.layer, paneStyles.clipContent]}>
+                {renderPhoto('a')}
+              </Animated.View>
+            </View>
           </Animated.View>
           <Animated.View style={[styles.layer, paneStyles.clip]}>
             <View style={[styles.divider, { width: dividerWidth, right: -dividerWidth / 2 }]} />

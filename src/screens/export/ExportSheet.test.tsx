@@ -23,7 +23,7 @@ async function startExport(): Promise<TestContext> {
   });
   await screen.findByText('Chiara Bellini');
   await navigateTo('Compare', params);
-  fireEvent.press(await screen.findByRole('button', { name: 'Export' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Export', disabled: false }));
   fireEvent.press(await screen.findByRole('button', { name: 'Export PNG', disabled: false }));
   await screen.findByTestId('export-canvas', HIDDEN);
   return context;
