@@ -72,13 +72,16 @@ export function createRepeatPlan(
   locationNames: LocationNames,
 ): ShotPlan {
   const photosById = new Map(photos.map((photo) => [photo.id, photo]));
+  const firstPhotosByView = new Map(
+    photos.toReversed().map((photo) => [getViewKey(photo, locationNames), photo]),
+  );
   const visitPhotos = photos.filter((photo) => photo.visitId === visitId);
 
   function findReference(photo: RepeatSource): RepeatSource {
     const isIdentified =
       photo.viewName !== null && filterByView(visitPhotos, photo, locationNames).length === 1;
     if (!isIdentified) return findChainStart(photo, photosById);
-    return filterByView(photos, photo, locationNames)[0] ?? photo;
+    return firstPhotosByView.get(getViewKey(photo, locationNames)) ?? photo;
   }
 
   const views = visitPhotos.map((photo, index): PlannedView => ({

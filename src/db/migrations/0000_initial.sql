@@ -134,6 +134,7 @@ CREATE TABLE `media_items` (
 --> statement-breakpoint
 CREATE INDEX `media_items_patient` ON `media_items` (`patient_id`,`deleted_at`,`captured_at`);--> statement-breakpoint
 CREATE INDEX `media_items_visit` ON `media_items` (`visit_id`,`deleted_at`);--> statement-breakpoint
+CREATE INDEX `media_items_added` ON `media_items` (`created_at`);--> statement-breakpoint
 CREATE INDEX `media_items_trash` ON `media_items` (`retention_started_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `media_items_without_thumbnail` ON `media_items` (`created_at`) WHERE thumb_uri is null and file_uri is not null;--> statement-breakpoint
 CREATE INDEX `media_items_original_download` ON `media_items` (`kind`) WHERE file_uri is null;--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sum } from 'drizzle-orm';
 
 import type { MediaItem } from '../../models/records';
 import { isInList } from '../conditions';
@@ -12,6 +12,14 @@ export function selectMediaItem(queryable: Queryable, id: string): Promise<Media
 
 export function selectMediaItems(queryable: Queryable, ids: string[]): Promise<MediaItem[]> {
   return queryable.select().from(mediaItems).where(isInList(mediaItems.id, ids));
+}
+
+export async function selectTotalByteCount(queryable: Queryable, ids: string[]): Promise<number> {
+  const [total] = await queryable
+    .select({ byteCount: sum(mediaItems.byteCount) })
+    .from(mediaItems)
+    .where(isInList(mediaItems.id, ids));
+  return Number(total?.byteCount);
 }
 
 export async function selectIdsWithoutThumbnail(queryable: Queryable): Promise<string[]> {

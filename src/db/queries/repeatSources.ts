@@ -2,25 +2,28 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { RepeatSource } from '../../models/shotPlan';
 import type { Queryable } from '../database';
+import { createJsonRow } from '../jsonRow';
 import { mediaItems } from '../schema/library';
 
+const REPEAT_SOURCE = createJsonRow<RepeatSource>({
+  id: mediaItems.id,
+  visitId: mediaItems.visitId,
+  locationId: mediaItems.locationId,
+  procedureId: mediaItems.procedureId,
+  viewName: mediaItems.viewName,
+  referenceMediaId: mediaItems.referenceMediaId,
+  guide: mediaItems.guide,
+  cameraFacing: mediaItems.cameraFacing,
+  flashMode: mediaItems.flashMode,
+});
+
 /** Returns a patient's live photos, oldest first. */
-export function selectRepeatSources(
+export async function selectRepeatSources(
   queryable: Queryable,
   patientId: string,
 ): Promise<RepeatSource[]> {
-  return queryable
-    .select({
-      id: mediaItems.id,
-      visitId: mediaItems.visitId,
-      locationId: mediaItems.locationId,
-      procedureId: mediaItems.procedureId,
-      viewName: mediaItems.viewName,
-      referenceMediaId: mediaItems.referenceMediaId,
-      guide: mediaItems.guide,
-      cameraFacing: mediaItems.cameraFacing,
-      flashMode: mediaItems.flashMode,
-    })
+  const rows = await queryable
+    .select({ source: REPEAT_SOURCE })
     .from(mediaItems)
     .where(
       and(
@@ -30,4 +33,5 @@ export function selectRepeatSources(
       ),
     )
     .orderBy(mediaItems.capturedAt);
+  return rows.map((row) => row.source);
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, gt, isNotNull, isNull, min, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, min, or, sql, type SQL } from 'drizzle-orm';
 
 import type { TrashableType, TrashTarget } from '../../models/trash';
 import { isInList } from '../conditions';
@@ -118,11 +118,13 @@ export async function hasItemsAddedSinceDeletion(
     .select({ time: min(mediaItems.retentionStartedAt) })
     .from(mediaItems)
     .where(isInList(mediaItems.id, mediaIds));
-  const [added] = await queryable
-    .select({ itemCount: count() })
+  const addedItem = await queryable
+    .select({ id: mediaItems.id })
     .from(mediaItems)
-    .where(and(isNull(mediaItems.deletedAt), gt(mediaItems.createdAt, firstDeletion)));
-  return (added?.itemCount ?? 0) > 0;
+    .where(and(isNull(mediaItems.deletedAt), gt(mediaItems.createdAt, firstDeletion)))
+    .limit(1)
+    .get();
+  return addedItem !== undefined;
 }
 
 export function isComparisonOf(mediaIds: string[]): SQL {
@@ -148,7 +150,12 @@ export async function restoreRecords(transaction: Transaction, plan: RestorePlan
     ['consent', isInList(consents.patientId, restoredIds.patient)],
   ] as const;
   for (const [type, condition] of dependents) {
-    await updateRecords(transaction, type, condition, incrementDeletionVersion(ENTITY_TABLES[type]));
+    await updateRecords(
+      transaction,
+      type,
+      condition,
+      incrementDeletionVersion(ENTITY_TABLES[type]),
+    );
   }
   await queueUploadJobs(transaction, isInList(mediaItems.id, restoredIds.mediaItem));
 }

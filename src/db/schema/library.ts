@@ -93,6 +93,7 @@ export const mediaItems = sqliteTable(
   (table) => [
     index('media_items_patient').on(table.patientId, table.deletedAt, table.capturedAt),
     index('media_items_visit').on(table.visitId, table.deletedAt),
+    index('media_items_added').on(table.createdAt),
     index('media_items_trash').on(table.retentionStartedAt).where(IS_TRASHED),
     index('media_items_without_thumbnail')
       .on(table.createdAt)

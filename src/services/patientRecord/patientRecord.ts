@@ -1,4 +1,5 @@
 import { selectComparedPhotos } from '../../db/queries/comparisons';
+import { selectTotalByteCount } from '../../db/queries/mediaItems';
 import type { ComparedPhoto } from '../../models/comparison';
 import { AppError } from '../../models/errors';
 import type { PatientProfile } from '../../models/patient';
@@ -50,12 +51,17 @@ function createSlug(text: string): string {
   return (normalizeText(text).match(/[a-z0-9]+/g) ?? []).join('-');
 }
 
+async function getExistingPatient(context: ServiceContext, id: string): Promise<PatientProfile> {
+  const patient = await getPatient(context, id);
+  if (!patient) throw new AppError('not-found', `Patient ${id} does not exist`);
+  return patient;
+}
+
 export async function getPatientRecord(
   context: ServiceContext,
   patientId: string,
 ): Promise<PatientRecord> {
-  const patient = await getPatient(context, patientId);
-  if (!patient) throw new AppError('not-found', `Patient ${patientId} does not exist`);
+  const patient = await getExistingPatient(context, patientId);
   const timeline = (await getTimeline(context, patientId)).reverse();
   const mediaIds = timeline.flatMap((visit) => visit.items.map((item) => item.id));
   const itemsById = await selectComparedPhotos(context.database.reader, mediaIds);
@@ -104,14 +110,18 @@ export async function getRecordSummary(
   context: ServiceContext,
   patientId: string,
 ): Promise<RecordSummary> {
-  const { patient, visits } = await getPatientRecord(context, patientId);
-  const items = getRecordItems(visits);
+  const patient = await getExistingPatient(context, patientId);
+  const visits = await getTimeline(context, patientId);
+  const items = visits.flatMap((visit) => visit.items);
   const photoCount = items.filter((item) => item.kind === 'photo').length;
   return {
     patientName: patient.displayName,
     visitCount: visits.length,
     photoCount,
     videoCount: items.length - photoCount,
-    byteCount: sumByteCounts(items),
+    byteCount: await selectTotalByteCount(
+      context.database.reader,
+      items.map((item) => item.id),
+    ),
   };
 }
