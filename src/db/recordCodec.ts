@@ -24,7 +24,7 @@ export type RecordSource = keyof typeof SOURCE_TABLES;
 
 export const RECORD_SOURCES = Object.keys(SOURCE_TABLES) as RecordSource[];
 
-export interface DecodedPayload {
+interface DecodedPayload {
   entityType: EntityType;
   /** The `unknown_fields` column, then the entity's fields in order, as SQLite stores them. */
   columnValues: unknown[];

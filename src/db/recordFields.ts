@@ -83,7 +83,7 @@ const SCHEMAS_BY_COLUMN_TYPE: Partial<Record<string, z.ZodType>> = {
   SQLiteBoolean: z.boolean(),
 };
 
-export interface EntityFormat {
+interface EntityFormat {
   fields: { name: string; column: Column }[];
   /** Gives a missing field its column's default, so that older app versions stay readable. */
   rowSchema: z.ZodObject;

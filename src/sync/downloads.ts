@@ -8,7 +8,7 @@ import { CONCURRENCY_BY_QUEUE } from './parts';
 import { settleAll } from './promises';
 import type { SyncSession } from './session';
 
-export interface Downloader {
+interface Downloader {
   /** Tries each item of `queue` once. One that the server does not have yet is passed over. */
   drainQueue(queue: TransferQueue): Promise<void>;
   /** Downloads the originals that `getRequestedIds` names, asking it again before every chunk. */

@@ -9,7 +9,7 @@ import { getSyncProblem, HTTP_STATUS } from './failures';
 import { createPipeline, type Pipeline } from './pipeline';
 import { openSession, type SyncEnvironment } from './session';
 
-export interface DownloadRequest {
+interface DownloadRequest {
   /** Resolves when each original has arrived or cannot be downloaded now. Never rejects. */
   completion: Promise<void>;
   /** Returns the originals to their turn in the background queue. */

@@ -2,7 +2,7 @@ import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig 
 
 import { httpClient } from '../../src/sync/httpClient';
 
-export interface InterceptedRequest {
+interface InterceptedRequest {
   config: InternalAxiosRequestConfig;
   /** For example `PUT /media/<id> 2`, where 2 is the part. */
   description: string;

@@ -14,7 +14,7 @@ import { startTestServer, type TestServer, type TestServerOptions } from '../ser
 import { connectDevice } from './connectDevice';
 import { readAllRecords } from './readAllRecords';
 
-export interface TestAccount {
+interface TestAccount {
   subject: string;
   /** Sets up sync on `device`, by default a new one, with the key of the account's first. */
   addDevice(device?: TestContext): Promise<TestContext>;

@@ -32,12 +32,12 @@ type VersionRow = [
   changeId: string,
 ];
 
-export interface MergeOptions {
+interface MergeOptions {
   /** True for records that the server may lack, such as those of a backup. */
   queuesInOutbox: boolean;
 }
 
-export interface MergeResult {
+interface MergeResult {
   /** How many records outranked what this device held. */
   mergedCount: number;
   /** When true, run `completeRemotePurges` after the last page. */
