@@ -40,7 +40,6 @@ export function RootNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
           <Stack.Screen name="Patients" component={PatientsScreen} />
           <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
-          <Stack.Screen name="FollowUpReview" component={FollowUpReviewScreen} />
           <Stack.Screen name="Progress" component={ProgressScreen} />
           <Stack.Screen name="Consent" component={ConsentScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
@@ -55,6 +54,7 @@ export function RootNavigator(): ReactElement {
           {/* These screens use drags that would otherwise start the swipe back. */}
           <Stack.Group screenOptions={{ gestureEnabled: false }}>
             <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="FollowUpReview" component={FollowUpReviewScreen} />
           </Stack.Group>
           <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
             <Stack.Screen name="Capture" component={CaptureScreen} />

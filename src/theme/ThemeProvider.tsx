@@ -2,6 +2,7 @@ import './global.css';
 
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import { cssInterop, vars } from 'nativewind';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View, type ViewProps } from 'react-native';
@@ -21,16 +22,17 @@ function createColorVariables(palette: Palette): ReturnType<typeof vars> {
   );
 }
 
-interface ThemeScopeProps extends ViewProps {
+interface ThemeScopeProps extends Omit<ViewProps, 'style'> {
   palette: PaletteName;
 }
 
 /** A view whose descendants take their classes and `useThemeColors` from `palette`. */
-export function ThemeScope({ palette, style, ...viewProps }: ThemeScopeProps): ReactElement {
+export function ThemeScope({ palette, ...viewProps }: ThemeScopeProps): ReactElement {
+  // On a phone, a `style` with a new identity renders every view inside the scope again.
   const variables = useMemo(() => createColorVariables(PALETTES[palette]), [palette]);
   return (
     <PaletteContext value={palette}>
-      <View {...viewProps} style={[variables, style]} />
+      <View {...viewProps} style={variables} />
     </PaletteContext>
   );
 }
@@ -40,6 +42,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const palette = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <ThemeScope palette={palette} className="flex-1">
+      {/* Without this, Android keeps white icons after a `DarkScope` unmounts. */}
+      <StatusBar style={palette === 'dark' ? 'light' : 'dark'} />
       <View className="flex-1 bg-page">{children}</View>
     </ThemeScope>
   );

@@ -29,9 +29,12 @@ export function PercentLabel({ value, tone = 'label' }: PercentLabelProps): Reac
   const color = getToneColor(useThemeColors(), tone);
   const { fontScale } = useWindowDimensions();
   const [initialText] = useState(() => `${convertToPercent(value.get())}%`);
-  const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
-    text: `${convertToPercent(value.get())}%`,
-  }));
+  const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
+    const text = `${convertToPercent(value.get())}%`;
+    // Once a drag has settled, Reanimated passes these props through React, where `TextInput`
+    // replaces `text` with `defaultValue`.
+    return { text, defaultValue: text };
+  });
   const width = LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.control);
 
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PressHandler } from '../buttons/usePressHandler';
 import { Text } from '../text/Text';
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -50,16 +51,14 @@ export function Page({
       <ScreenHeader onBack={onBack} actions={actions} />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
           >
             <View className={`${COLUMN_CLASS_NAME} grow pb-8`}>
               {heading}
               <View className="grow gap-5">{children}</View>
             </View>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View className={`${COLUMN_CLASS_NAME} flex-1`}>
             {heading}

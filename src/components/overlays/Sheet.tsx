@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_DURATION_MS, SHADOWS, WIDTHS } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { Portal } from './Portal';
@@ -99,14 +100,12 @@ function SheetFrame({
               </GestureDetector>
             )}
             {isScrollable ? (
-              <ScrollView
-                tabIndex={0}
+              <FormScrollView
                 alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
                 contentContainerClassName={clsx('grow', hasHeader && 'gap-5 px-4 pb-5 pt-1')}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               <View className="flex-1">{children}</View>
             )}

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { DarkScope } from '../../components/layout/DarkScope';
 import type { DatePickerProps } from '../types';
 import { NativeDatePicker } from './NativeDatePicker';
 
@@ -37,4 +38,15 @@ it.each([
   openPicker({ mode, value }).onValueChange({}, new Date(2027, 2, 14, 23, 30));
 
   expect(onChange).toHaveBeenLastCalledWith(expectedValue);
+});
+
+it('makes the inline picker dark on a dark screen under a light system scheme', () => {
+  render(
+    <DarkScope>
+      <NativeDatePicker mode="time" value="09:00" accessibilityLabel="Time" onChange={onChange} />
+    </DarkScope>,
+  );
+
+  const themeVariant = screen.UNSAFE_queryByType(DateTimePicker)?.props.themeVariant;
+  expect(themeVariant).toBe(Platform.OS === 'ios' ? 'dark' : undefined);
 });
