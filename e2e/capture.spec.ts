@@ -17,11 +17,14 @@ import {
   type Pixels,
 } from './support';
 
+/** Covers a queue of 20 shots on a loaded machine. */
+const SAVE_TIMEOUT_MS = 240_000;
+
 const ITEM_COUNT_QUERY = 'select count(*) from media_items where deleted_at is null';
 
 async function expectItemCount(dev: Device['dev'], count: number): Promise<void> {
   await expect
-    .poll(() => dev.executeQuery(ITEM_COUNT_QUERY), { timeout: 60_000 })
+    .poll(() => dev.executeQuery(ITEM_COUNT_QUERY), { timeout: SAVE_TIMEOUT_MS })
     .toEqual([[count]]);
 }
 

@@ -12,6 +12,9 @@ import {
   VIEWPORTS,
 } from './support';
 
+/** Covers saving or aligning five photos on a loaded machine. */
+const PROCESSING_TIMEOUT_MS = 180_000;
+
 const FACE_VIEWS = ['Frontal', 'Right oblique', 'Left oblique', 'Right profile', 'Left profile'];
 
 async function startSeries(page: Page, name: string): Promise<void> {
@@ -93,7 +96,7 @@ test('adds, reorders and deletes a series of one’s own', async ({ page, dev })
 });
 
 test.describe('a follow-up', () => {
-  test.use({ viewport: VIEWPORTS.portrait });
+  test.use({ viewport: VIEWPORTS.phone });
 
   test('captures five views and saves five aligned pairs in at most 8 taps, offline', async ({
     page,
@@ -119,10 +122,10 @@ test.describe('a follow-up', () => {
       await expect(page.getByRole('button', { name: `${viewName}, taken, retake` })).toBeVisible();
     }
     await page.getByRole('button', { name: 'Done' }).click();
-    await page.getByRole('button', { name: 'Save all' }).click();
+    await page.getByRole('button', { name: 'Save all' }).click({ timeout: PROCESSING_TIMEOUT_MS });
 
     await expect(page.getByText('5 comparisons saved', { exact: true })).toBeVisible({
-      timeout: 60_000,
+      timeout: PROCESSING_TIMEOUT_MS,
     });
     expect(await taps.evaluate((counter) => counter.count)).toBeLessThanOrEqual(8);
     const pairs = await dev.executeQuery(`

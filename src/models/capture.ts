@@ -1,5 +1,6 @@
 import type { CaptureTime } from './dates';
 import type { Size } from './geometry';
+import { MAX_FILE_GIGABYTES } from './import';
 import type { CameraFacing, FlashMode, Guide } from './media';
 import type { MediaItem } from './records';
 
@@ -11,7 +12,7 @@ export const LOW_SPACE_BYTE_COUNT = 200e6;
 /** Left free by a recording, so that the clip can be finalized and indexed. */
 export const RESERVED_BYTE_COUNT = 50e6;
 
-const MAX_RECORDING_BYTE_COUNT = 2e9;
+const MAX_RECORDING_BYTE_COUNT = MAX_FILE_GIGABYTES * 1e9;
 
 export interface CaptureTags {
   locationId: string;
