@@ -69,7 +69,7 @@ export function useFileExport(
     };
   }
 
-  async function start(getAnchor: () => Rectangle | undefined): Promise<void> {
+  async function startExport(getAnchor: () => Rectangle | undefined): Promise<void> {
     if (controllerRef.current) return;
     const controller = new AbortController();
     const { signal } = controller;
@@ -93,5 +93,5 @@ export function useFileExport(
     }
   }
 
-  return { state, start, cancel };
+  return { state, start: startExport, cancel };
 }

@@ -14,6 +14,7 @@ import { ExportFooter } from './ExportFooter';
 
 function RecordContents({ summary }: { summary: RecordSummary }): ReactElement {
   const { patientName, visitCount, photoCount, videoCount, byteCount } = summary;
+  const photos = formatCount(photoCount, 'photo');
   return (
     <>
       <ListGroup
@@ -24,7 +25,7 @@ function RecordContents({ summary }: { summary: RecordSummary }): ReactElement {
           icon="photos"
           iconColor="blue"
           title="Original files"
-          subtitle={`${formatCount(photoCount, 'photo')} and ${formatCount(videoCount, 'video')}`}
+          subtitle={videoCount > 0 ? `${photos} and ${formatCount(videoCount, 'video')}` : photos}
           value={formatByteCount(byteCount)}
         />
         <ListRow
