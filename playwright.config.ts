@@ -55,6 +55,8 @@ export default defineConfig({
       executablePath: findChromiumPath(),
       args: [
         ...CHROMIUM_ARGUMENTS,
+        // Emulating a GPU costs more CPU time than drawing without one.
+        '--disable-gpu',
         '--use-fake-device-for-media-stream=fps=5',
         `--use-file-for-fake-video-capture=${CAMERA_FEED_PATH}`,
       ],
