@@ -52,7 +52,7 @@ export interface BrowserControls {
   resetDevice(): void;
 }
 
-export interface ContextHolder {
+interface ContextHolder {
   /** Throws until the app has launched. */
   getContext(): ServiceContext;
   setContext(context: ServiceContext): void;

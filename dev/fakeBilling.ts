@@ -12,7 +12,7 @@ export const MONTHLY_PRODUCT: Product = {
   currencyCode: 'USD',
 };
 
-export const YEARLY_PRODUCT: Product = {
+const YEARLY_PRODUCT: Product = {
   productId: 'sameframe.pro.yearly',
   period: 'year',
   price: 79.99,
@@ -34,7 +34,7 @@ export interface FakeBilling extends Billing {
   lapseSubscription(): void;
 }
 
-export interface BillingStorage {
+interface BillingStorage {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
 }

@@ -1,6 +1,6 @@
 export const DEFAULT_APP_PORT = 8081;
 
-export interface DevPorts {
+interface DevPorts {
   print: number;
   sync: number;
   identity: number;

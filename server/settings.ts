@@ -16,7 +16,7 @@ export const DEFAULT_LIMITS: Limits = {
 
 export type StorageSettings = { directory: string } | S3Settings;
 
-export interface Settings {
+interface Settings {
   host: string;
   port: number;
   databaseUrl: string;

@@ -42,7 +42,13 @@ function Launcher({ platform, onReady }: AppProps): ReactNode {
 
   if (isLaunching) return null;
   if (library.status === 'failed') {
-    return <FailureScreen title="Could not open your records" error={library.error} onRetry={library.retry} />;
+    return (
+      <FailureScreen
+        title="Could not open your records"
+        error={library.error}
+        onRetry={library.retry}
+      />
+    );
   }
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>

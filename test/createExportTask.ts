@@ -4,7 +4,7 @@ import type { ServiceContext } from '../src/services/context';
 
 export const RENDERED_BYTES = new TextEncoder().encode('rendered image');
 
-export interface TestExportTask extends ExportTask {
+interface TestExportTask extends ExportTask {
   requests: RenderRequest[];
   progressValues: number[];
   cancel: () => void;

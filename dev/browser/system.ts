@@ -9,7 +9,7 @@ import type {
 } from '../../src/platform/types';
 import type { SimulationStore } from './simulation';
 
-export interface BrowserLifecycle extends Lifecycle {
+interface BrowserLifecycle extends Lifecycle {
   setState(state: LifecycleState): void;
 }
 

@@ -1,6 +1,6 @@
 import { PHOTO_CATALOG, type PhotoDescription } from './photoCatalog';
 
-export interface SamplePhoto extends PhotoDescription {
+interface SamplePhoto extends PhotoDescription {
   /** The Metro asset, for `Asset.fromModule`. */
   asset: number;
 }

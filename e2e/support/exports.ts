@@ -85,7 +85,7 @@ export async function exportFile(page: Page, format: 'PNG' | 'PDF'): Promise<Dow
   return readDownload(page, () => getButton(page, `Export ${format}`).click());
 }
 
-export interface PdfContent {
+interface PdfContent {
   pageCount: number;
   text: string;
   /** The document information, as JSON. */

@@ -1,9 +1,8 @@
-export { expectAccessible } from './accessibility';
 export { CAMERA_FEED_SCENE, getSamplePhotoPath } from './cameraFeed';
 export { chooseTags, confirmTags, openCapture, pressShutter, takeFirstPhoto } from './capture';
 export { captureScreen } from './captureScreen';
 export type { Device } from './device';
-export type { DownloadedFile, Pixels } from './files';
+export type { Pixels } from './files';
 export { chooseFiles, readDownload, readPixels } from './files';
 export { expect, test } from './fixtures';
 export { dragPointer, dragWithin, getBounds, getPoint } from './gestures';

@@ -14,7 +14,7 @@ const MIGRATION_LOCK_KEY = 7_260_001;
 /** The pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export interface DatabaseConnection {
+interface DatabaseConnection {
   database: Database;
   close(): Promise<void>;
 }

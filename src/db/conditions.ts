@@ -20,7 +20,7 @@ export function isPurged(id: SQLWrapper): SQL {
   return sql`exists (select 1 from ${tombstones} as purged where purged.id = ${qualifyColumn(id)})`;
 }
 
-export function hasLiveMedia(visitId: SQLWrapper): SQL {
+function hasLiveMedia(visitId: SQLWrapper): SQL {
   return sql`exists (select 1 from ${mediaItems} as child
     where child.visit_id = ${qualifyColumn(visitId)} and child.deleted_at is null)`;
 }

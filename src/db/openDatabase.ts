@@ -15,7 +15,7 @@ const CONNECTION_PRAGMAS = `
   pragma cache_size = -32000;
 `;
 
-export interface OpenedDatabase {
+interface OpenedDatabase {
   database: Database;
   /** True when this launch created the database. */
   isNew: boolean;

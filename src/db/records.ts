@@ -8,10 +8,7 @@ import { outbox, tombstones } from './schema/sync';
 
 type StampColumn = 'updatedAt' | 'changeId';
 
-export type NewRecord<Type extends EntityType> = Omit<
-  EntityTable<Type>['$inferInsert'],
-  StampColumn
->;
+type NewRecord<Type extends EntityType> = Omit<EntityTable<Type>['$inferInsert'], StampColumn>;
 
 export type RecordChanges<Type extends EntityType> = Omit<
   SQLiteUpdateSetSource<EntityTable<Type>>,

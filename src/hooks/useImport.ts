@@ -27,13 +27,13 @@ const INTERRUPTION_ALERT = {
 
 type ProgressStepName = 'inspecting' | 'importing';
 
-export type ImportStep =
+type ImportStep =
   | { name: 'start' }
   | { name: ProgressStepName; completedCount: number; totalCount: number }
   | { name: 'review'; selection: ImportSelection }
   | { name: 'result'; result: ImportResult };
 
-export interface ImportSession {
+interface ImportSession {
   step: ImportStep;
   chooseFiles: () => Promise<void>;
   startImport: (options: ImportOptions) => Promise<void>;

@@ -42,13 +42,13 @@ const VIEWS_BY_OUTLINE = {
 
 export type OutlineName = keyof typeof VIEWS_BY_OUTLINE;
 
-export interface BuiltInView {
+interface BuiltInView {
   name: string;
   hint: string;
   outline: OutlineName;
 }
 
-export interface BuiltInSeries {
+interface BuiltInSeries {
   id: string;
   name: string;
   views: readonly BuiltInView[];

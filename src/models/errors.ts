@@ -22,7 +22,7 @@ const USER_MESSAGES = {
   cancelled: 'Cancelled.',
 } as const;
 
-export type ErrorCode = keyof typeof USER_MESSAGES;
+type ErrorCode = keyof typeof USER_MESSAGES;
 
 interface AppErrorOptions {
   cause?: unknown;

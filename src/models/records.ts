@@ -1,4 +1,3 @@
-import type { AnnotationLayer, Calibration } from './annotation';
 import type { ComparisonView } from './comparison';
 import type { ConsentScope, Signature } from './consent';
 import type { CalendarDate, CaptureTime } from './dates';
@@ -55,12 +54,6 @@ export interface MediaItem extends TrashableRecord, CaptureTime, Size {
   flashMode: FlashMode | null;
   viewName: string | null;
   syncState: SyncState;
-}
-
-export interface Annotation extends SyncedRecord {
-  mediaId: string;
-  layers: AnnotationLayer[];
-  calibration: Calibration | null;
 }
 
 export interface Comparison extends SyncedRecord, Omit<ComparisonView, 'isStacked'> {

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 /** Unfinished forms and annotations by key. They live in memory and outlast the lock. */
 const useDraftStore = create<Record<string, unknown>>(() => ({}));
 
-export interface DraftSlot<Draft> {
+interface DraftSlot<Draft> {
   readDraft(): Draft | undefined;
   writeDraft(draft: Draft): void;
   clearDraft(): void;

@@ -33,7 +33,7 @@ const STORED_QUADRANTS = [
 
 const GPS_TAGS = { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' };
 
-export interface ImageOptions {
+interface ImageOptions {
   orientation?: number;
   /** Tags of the Exif IFD, such as `DateTimeOriginal`. */
   exif?: Record<string, string>;

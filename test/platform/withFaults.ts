@@ -3,7 +3,7 @@ import type { FileStore, ServicePlatform, SqliteDriver } from '../../src/platfor
 /** `fail` rejects one call. `crash` rejects that call and every later one. */
 export type FaultKind = 'fail' | 'crash';
 
-export interface FaultControls {
+interface FaultControls {
   /** Arms a fault for the file or database call `callNumber`, counted from 1 after this call. */
   injectFault(kind: FaultKind, callNumber: number): void;
   clearFault(): void;

@@ -2,7 +2,7 @@ import { blurMarkup, createRandom, repeatMarkup } from './shapes';
 
 // All lengths are millimetres on the skin, so texture and freckles stay fixed as the camera moves.
 
-export interface SkinTone {
+interface SkinTone {
   highlight: string;
   shadow: string;
   freckle: string;

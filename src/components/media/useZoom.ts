@@ -43,7 +43,7 @@ interface ZoomGestures {
   doubleTap: TapGesture;
 }
 
-export interface Zoom {
+interface Zoom {
   viewport: SharedValue<Viewport>;
   /** React state: it changes when the zoom leaves or returns to 1×, never per frame. */
   isZoomed: boolean;

@@ -8,7 +8,7 @@ import { selectRecords } from './recordReads';
 import { refreshSyncStates } from './syncStates';
 
 /** One write of one record. */
-export type RecordChange = Pick<PlainRecord, 'id' | 'changeId'>;
+type RecordChange = Pick<PlainRecord, 'id' | 'changeId'>;
 
 const CHANGE_KEY = sql`${outbox.recordId} || ${outbox.changeId}`;
 

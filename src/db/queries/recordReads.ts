@@ -28,7 +28,7 @@ export interface RecordCursor {
   afterId: string;
 }
 
-export interface RecordPage {
+interface RecordPage {
   /** May be empty, also before the last page. */
   records: PlainRecord[];
   /** Null after the last page. */

@@ -1,7 +1,7 @@
 import type { Queryable } from '../database';
 import { libraryTotals } from '../schema/device';
 
-export type LibraryTotals = typeof libraryTotals.$inferSelect;
+type LibraryTotals = typeof libraryTotals.$inferSelect;
 
 export async function readLibraryTotals(queryable: Queryable): Promise<LibraryTotals> {
   const totals = await queryable.select().from(libraryTotals).get();

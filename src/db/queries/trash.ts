@@ -9,7 +9,7 @@ import { annotations, comparisons, consents, mediaItems, visits } from '../schem
 import { queueUploadJobs } from './uploadJobs';
 
 /** The ids of the trashed rows that one restore brings back. */
-export type RestorePlan = Record<TrashableType, string[]>;
+type RestorePlan = Record<TrashableType, string[]>;
 
 const TRASHABLE_TYPES = ['patient', 'visit', 'mediaItem'] as const;
 

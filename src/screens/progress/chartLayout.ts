@@ -5,7 +5,7 @@ import type { ProgressPoint } from '../../models/progress';
 const MAX_INTERVAL_COUNT = 4;
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];
 
-export type PlottedPoint = ProgressPoint & Point;
+type PlottedPoint = ProgressPoint & Point;
 
 interface ChartLayout {
   ticks: { value: number; y: number }[];

@@ -1,5 +1,9 @@
 import { selectMediaItems } from '../../db/queries/mediaItems';
-import { FIRST_RECORD_CURSOR, readRecordPage, type RecordCursor } from '../../db/queries/recordReads';
+import {
+  FIRST_RECORD_CURSOR,
+  readRecordPage,
+  type RecordCursor,
+} from '../../db/queries/recordReads';
 import { readLibraryTotals } from '../../db/queries/totals';
 import type { PlainRecord } from '../../db/recordCodec';
 import { createCaptureTime, formatCaptureTime } from '../../models/dates';
@@ -15,13 +19,13 @@ import { startBackupFile, type FrameWriter } from './frameWriter';
 const MAX_BATCH_PAYLOAD_LENGTH = 1_000_000;
 const MAX_BATCH_FILE_BYTE_COUNT = 64_000_000;
 
-export interface BackupOptions {
+interface BackupOptions {
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onProgress?: (progress: number) => void;
 }
 
-export interface BackupResult {
+interface BackupResult {
   itemCount: number;
   /** Items whose original is only in the cloud copy, which could not be reached. */
   missingOriginalCount: number;
@@ -34,13 +38,21 @@ interface BackupRun extends BackupResult {
   countBytes: (byteCount: number) => void;
 }
 
-async function writeFile(run: BackupRun, item: MediaItem, part: FileEntry['part'], path: string): Promise<void> {
+async function writeFile(
+  run: BackupRun,
+  item: MediaItem,
+  part: FileEntry['part'],
+  path: string,
+): Promise<void> {
   const { files } = run.context.platform;
   const byteCount = await files.getByteCount(path);
   if (byteCount === null) throw new AppError('storage-failure', `File ${path} does not exist`);
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
     const bytes = await files.readBytes(path, { offset, length: CHUNK_BYTE_COUNT });
-    await run.writeFrame({ type: 'file', mediaId: item.id, part, fileExtension: item.fileExtension, offset }, bytes);
+    await run.writeFrame(
+      { type: 'file', mediaId: item.id, part, fileExtension: item.fileExtension, offset },
+      bytes,
+    );
     if (part === 'original') run.countBytes(bytes.length);
   }
 }
@@ -63,7 +75,9 @@ async function writePage(run: BackupRun, records: PlainRecord[]): Promise<void> 
     batch.records.push(record);
     batch.payloadLength += record.payload.length;
     batch.fileByteCount += item?.byteCount ?? 0;
-    const isFull = batch.payloadLength > MAX_BATCH_PAYLOAD_LENGTH || batch.fileByteCount > MAX_BATCH_FILE_BYTE_COUNT;
+    const isFull =
+      batch.payloadLength > MAX_BATCH_PAYLOAD_LENGTH ||
+      batch.fileByteCount > MAX_BATCH_FILE_BYTE_COUNT;
     if (isFull || record === records.at(-1)) {
       await run.writeFrame({ type: 'records', records: batch.records });
       batch = { records: [], payloadLength: 0, fileByteCount: 0 };
@@ -71,7 +85,11 @@ async function writePage(run: BackupRun, records: PlainRecord[]): Promise<void> 
   }
 }
 
-async function writeLibrary(context: ServiceContext, writeFrame: FrameWriter, { signal, onProgress }: BackupOptions): Promise<BackupResult> {
+async function writeLibrary(
+  context: ServiceContext,
+  writeFrame: FrameWriter,
+  { signal, onProgress }: BackupOptions,
+): Promise<BackupResult> {
   const { reader } = context.database;
   const { storedByteCount } = await readLibraryTotals(reader);
   let writtenByteCount = 0;
@@ -88,7 +106,7 @@ async function writeLibrary(context: ServiceContext, writeFrame: FrameWriter, { 
       onProgress?.(Math.min(writtenByteCount / storedByteCount, 1));
     },
   };
-  for (let cursor: RecordCursor | null = FIRST_RECORD_CURSOR; cursor; ) {
+  for (let cursor: RecordCursor | null = FIRST_RECORD_CURSOR; cursor;) {
     const page = await readRecordPage(reader, cursor);
     await writePage(run, page.records);
     cursor = page.nextCursor;
@@ -97,7 +115,10 @@ async function writeLibrary(context: ServiceContext, writeFrame: FrameWriter, { 
 }
 
 /** Streams the whole library into one encrypted file. An incomplete file is deleted. */
-export async function createBackup(context: ServiceContext, options: BackupOptions = {}): Promise<BackupResult> {
+export async function createBackup(
+  context: ServiceContext,
+  options: BackupOptions = {},
+): Promise<BackupResult> {
   const { platform } = context;
   const createdAt = platform.clock.getTime();
   const fileName = `Sameframe ${formatCaptureTime(createCaptureTime(createdAt), 'YYYY-MM-DD HH.mm.ss')}.sameframe`;

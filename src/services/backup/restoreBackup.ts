@@ -25,20 +25,23 @@ const STAGING_DIRECTORY = getTemporaryPath('restore');
 /** The database stores a record with its indexes and its outbox entry, and logs it once more. */
 const DATABASE_BYTES_PER_PAYLOAD_CHARACTER = 4;
 
-export interface RestoreOptions {
+interface RestoreOptions {
   signal?: AbortSignal;
   /** Receives, for each of the two passes over the file, a fraction from 0 to 1. */
   onProgress?: (stage: 'verifying' | 'restoring', progress: number) => void;
 }
 
-export interface RestoreResult {
+interface RestoreResult {
   mergedRecordCount: number;
   restoredOriginalCount: number;
 }
 
 interface StagedFile extends FileMove, Pick<FileEntry, 'mediaId' | 'part'> {}
 
-type FrameSource = (stage: 'verifying' | 'restoring', handleFrame: (frame: Frame) => Promise<void>) => Promise<void>;
+type FrameSource = (
+  stage: 'verifying' | 'restoring',
+  handleFrame: (frame: Frame) => Promise<void>,
+) => Promise<void>;
 
 /** Lets the user pick a file, and refuses one that is no backup before the key is asked for. */
 export async function openBackup({ platform }: ServiceContext): Promise<DocumentReader> {
@@ -54,7 +57,10 @@ export async function openBackup({ platform }: ServiceContext): Promise<Document
 }
 
 /** A media file never changes, so one that is already here is never replaced. */
-async function isFileMissing({ database }: ServiceContext, { mediaId, part }: FileEntry): Promise<boolean> {
+async function isFileMissing(
+  { database }: ServiceContext,
+  { mediaId, part }: FileEntry,
+): Promise<boolean> {
   const item = await selectMediaItem(database.reader, mediaId);
   return !(part === 'original' ? item?.fileUri : item?.thumbUri);
 }
@@ -68,24 +74,37 @@ async function verifyBackup(context: ServiceContext, readAllFrames: FrameSource)
       if (entry.offset === 0) isCounted = await isFileMissing(context, entry);
       if (isCounted) neededByteCount += bytes.length;
     } else if (entry.type === 'records') {
-      for (const { payload } of entry.records) neededByteCount += payload.length * DATABASE_BYTES_PER_PAYLOAD_CHARACTER;
+      for (const { payload } of entry.records)
+        neededByteCount += payload.length * DATABASE_BYTES_PER_PAYLOAD_CHARACTER;
     }
   });
   const freeByteCount = await context.platform.files.getFreeByteCount();
   if (freeByteCount !== null && freeByteCount < neededByteCount) {
-    throw new AppError('storage-full', `neededByteCount ${neededByteCount} exceeds freeByteCount ${freeByteCount}`, {
-      userMessage: `This backup needs ${formatByteCount(neededByteCount)}, and this device has ${formatByteCount(freeByteCount)} free. Nothing was changed.`,
-    });
+    throw new AppError(
+      'storage-full',
+      `neededByteCount ${neededByteCount} exceeds freeByteCount ${freeByteCount}`,
+      {
+        userMessage: `This backup needs ${formatByteCount(neededByteCount)}, and this device has ${formatByteCount(freeByteCount)} free. Nothing was changed.`,
+      },
+    );
   }
 }
 
 /** Commits a batch of rows together with their files. */
-function mergeBatch(context: ServiceContext, records: PlainRecord[], stagedFiles: StagedFile[]): Promise<RestoreResult> {
+function mergeBatch(
+  context: ServiceContext,
+  records: PlainRecord[],
+  stagedFiles: StagedFile[],
+): Promise<RestoreResult> {
   return adoptFiles(context, stagedFiles, async (transaction) => {
     const { mergedCount } = await mergeRecords(transaction, records, { queuesInOutbox: true });
     const originalIds: string[] = [];
     for (const { mediaId, part, path } of stagedFiles) {
-      const hasRow = await setMediaPaths(transaction, mediaId, part === 'original' ? { fileUri: path } : { thumbUri: path });
+      const hasRow = await setMediaPaths(
+        transaction,
+        mediaId,
+        part === 'original' ? { fileUri: path } : { thumbUri: path },
+      );
       // Without a row, this device purged the item after the backup was made.
       if (!hasRow) await markOrphanFiles(transaction, [path], 'purged');
       else if (part === 'original') originalIds.push(mediaId);
@@ -95,7 +114,10 @@ function mergeBatch(context: ServiceContext, records: PlainRecord[], stagedFiles
   });
 }
 
-async function mergeBackup(context: ServiceContext, readAllFrames: FrameSource): Promise<RestoreResult> {
+async function mergeBackup(
+  context: ServiceContext,
+  readAllFrames: FrameSource,
+): Promise<RestoreResult> {
   const result = { mergedRecordCount: 0, restoredOriginalCount: 0 };
   const wasEmpty = (await readLibraryTotals(context.database.reader)).storedByteCount === 0;
   const stagedFiles: StagedFile[] = [];
@@ -104,7 +126,8 @@ async function mergeBackup(context: ServiceContext, readAllFrames: FrameSource):
     const { mediaId, part, fileExtension, offset } = entry;
     const temporaryPath = `${STAGING_DIRECTORY}/${mediaId}.${part}`;
     if (offset === 0 && (await isFileMissing(context, entry))) {
-      const path = part === 'original' ? getOriginalPath(mediaId, fileExtension) : getThumbnailPath(mediaId);
+      const path =
+        part === 'original' ? getOriginalPath(mediaId, fileExtension) : getThumbnailPath(mediaId);
       stagedFiles.push({ mediaId, part, temporaryPath, path });
       await context.platform.files.writeBytes(temporaryPath, bytes);
     } else if (stagedFiles.at(-1)?.temporaryPath === temporaryPath) {
@@ -148,7 +171,9 @@ export async function restoreBackup(
   await verifyBackup(context, readAllFrames);
   try {
     // Neither a download nor a new thumbnail may claim a path that the restore is about to fill.
-    return await context.sync.runWhileStopped(() => context.thumbnailMutex.runExclusive(() => mergeBackup(context, readAllFrames)));
+    return await context.sync.runWhileStopped(() =>
+      context.thumbnailMutex.runExclusive(() => mergeBackup(context, readAllFrames)),
+    );
   } finally {
     await context.platform.files.deleteDirectory(STAGING_DIRECTORY);
     await completeRemotePurges(context);

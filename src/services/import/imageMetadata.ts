@@ -16,7 +16,7 @@ const JPEG_END_OF_IMAGE = 0xffd9;
 const WEBP_DIMENSION_MASK = 0x3fff;
 
 /** `width` and `height` are as stored, before the EXIF orientation. */
-export interface ImageMetadata extends Size {
+interface ImageMetadata extends Size {
   captureTime: CaptureTime | null;
 }
 

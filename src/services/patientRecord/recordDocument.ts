@@ -46,7 +46,7 @@ const STYLES = `
 `;
 
 /** The visits of one PDF. A visit with more items than a volume holds appears in several. */
-export type Volume = RecordVisit[];
+type Volume = RecordVisit[];
 
 function splitIntoChunks<Value>(values: Value[], chunkLength: number): Value[][] {
   return Array.from({ length: Math.ceil(values.length / chunkLength) }, (_, index) =>
