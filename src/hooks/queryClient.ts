@@ -37,7 +37,10 @@ export function keepQueriesFresh(context: ServiceContext, queryClient: QueryClie
   async function refreshQueries(): Promise<void> {
     isStale = true;
     // A screen that opens later must not start from an outdated or purged record.
-    queryClient.removeQueries({ ...filters, predicate: (query) => query.getObserversCount() === 0 });
+    queryClient.removeQueries({
+      ...filters,
+      predicate: (query) => query.getObserversCount() === 0,
+    });
     if (isRefreshing) return;
     isRefreshing = true;
     while (isStale) {

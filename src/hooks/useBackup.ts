@@ -40,11 +40,19 @@ export function useBackupReminderReason(): UseQueryResult<BackupReminderReason |
 
 export function useCreateBackup(): Action<[], void> {
   return useAction('The backup was not made', async (context) => {
-    const { itemCount, missingOriginalCount } = await runJob('backing-up', (signal, reportProgress) =>
-      createBackup(context, { signal, onProgress: (progress) => reportProgress('backing-up', progress) }),
+    const { itemCount, missingOriginalCount } = await runJob(
+      'backing-up',
+      (signal, reportProgress) =>
+        createBackup(context, {
+          signal,
+          onProgress: (progress) => reportProgress('backing-up', progress),
+        }),
     );
     if (missingOriginalCount === 0) {
-      showToast({ kind: 'success', message: `Backup saved with ${formatCount(itemCount, 'item')}` });
+      showToast({
+        kind: 'success',
+        message: `Backup saved with ${formatCount(itemCount, 'item')}`,
+      });
       return;
     }
     await showAlert({
@@ -58,13 +66,16 @@ export function useCreateBackup(): Action<[], void> {
 export function useRestoreBackup(): (document: DocumentReader, keyInput: string) => Promise<void> {
   const context = useServices();
   return async (document, keyInput) => {
-    const { mergedRecordCount, restoredOriginalCount } = await runJob('verifying', (signal, onProgress) =>
-      restoreBackup(context, document, keyInput, { signal, onProgress }),
+    const { mergedRecordCount, restoredOriginalCount } = await runJob(
+      'verifying',
+      (signal, onProgress) => restoreBackup(context, document, keyInput, { signal, onProgress }),
     );
     const hasChanges = mergedRecordCount + restoredOriginalCount > 0;
     showToast({
       kind: 'success',
-      message: hasChanges ? `Backup restored with ${formatCount(restoredOriginalCount, 'new item')}` : 'Everything in this backup is already here',
+      message: hasChanges
+        ? `Backup restored with ${formatCount(restoredOriginalCount, 'new item')}`
+        : 'Everything in this backup is already here',
     });
   };
 }

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Product } from '../platform/types';
 import { purchaseSubscription, restorePurchases } from '../services/subscription/billing';
@@ -16,6 +21,8 @@ export function useStoreRequest(): UseMutationResult<boolean, Error, StoreReques
   const context = useServices();
   return useMutation({
     mutationFn: (request: StoreRequest) =>
-      request.type === 'purchase' ? purchaseSubscription(context, request.productId) : restorePurchases(context),
+      request.type === 'purchase'
+        ? purchaseSubscription(context, request.productId)
+        : restorePurchases(context),
   });
 }

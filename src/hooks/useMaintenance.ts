@@ -13,7 +13,8 @@ export function useMaintenance(): void {
   useEffect(() => {
     void Promise.allSettled([refreshEntitlement(context)]);
     return context.platform.lifecycle.subscribeToState((state) => {
-      if (state === 'active') void Promise.allSettled([refreshEntitlement(context), purgeExpiredRecords(context)]);
+      if (state === 'active')
+        void Promise.allSettled([refreshEntitlement(context), purgeExpiredRecords(context)]);
     });
   }, [context]);
 }

@@ -9,7 +9,9 @@ const PAGE_SIZE = 50;
 
 export function useTrashEntries(): { entries: UseQueryResult<TrashEntry[]>; loadMore: () => void } {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const entries = useLibraryQuery(['trash', limit], (context) => listTrashEntries(context, limit), { keepsPreviousData: true });
+  const entries = useLibraryQuery(['trash', limit], (context) => listTrashEntries(context, limit), {
+    keepsPreviousData: true,
+  });
 
   function loadMore(): void {
     if (entries.data?.length === limit) setLimit(limit + PAGE_SIZE);

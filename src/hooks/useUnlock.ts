@@ -6,7 +6,11 @@ import { useServices } from './useServices';
 
 export function useSecurityLevel(): SecurityLevel | undefined {
   const { authentication } = useServices().platform;
-  return useQuery({ queryKey: ['securityLevel'], queryFn: () => authentication.getSecurityLevel(), gcTime: 0 }).data;
+  return useQuery({
+    queryKey: ['securityLevel'],
+    queryFn: () => authentication.getSecurityLevel(),
+    gcTime: 0,
+  }).data;
 }
 
 export function useUnlock(onUnlock: () => void): UseMutationResult<UnlockResult, Error, void> {

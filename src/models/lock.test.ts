@@ -3,12 +3,15 @@ import { isLockDue } from './lock';
 const MINUTE = 60_000;
 const settings = { lockEnabled: true, lockTimeoutMin: 1, lastBackgroundAt: 100 * MINUTE };
 
-it.each([1, 5, 15])('locks when a timeout of %d minutes has passed, not before', (lockTimeoutMin) => {
-  const dueTime = (100 + lockTimeoutMin) * MINUTE;
+it.each([1, 5, 15])(
+  'locks when a timeout of %d minutes has passed, not before',
+  (lockTimeoutMin) => {
+    const dueTime = (100 + lockTimeoutMin) * MINUTE;
 
-  expect(isLockDue({ ...settings, lockTimeoutMin }, dueTime - 1, false)).toBe(false);
-  expect(isLockDue({ ...settings, lockTimeoutMin }, dueTime, false)).toBe(true);
-});
+    expect(isLockDue({ ...settings, lockTimeoutMin }, dueTime - 1, false)).toBe(false);
+    expect(isLockDue({ ...settings, lockTimeoutMin }, dueTime, false)).toBe(true);
+  },
+);
 
 it('locks at once with the Immediately timeout', () => {
   expect(isLockDue({ ...settings, lockTimeoutMin: 0 }, 100 * MINUTE, false)).toBe(true);

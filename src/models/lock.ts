@@ -13,12 +13,19 @@ const SYSTEM_PROMPT_TIMEOUT_MINUTES = 5;
 
 /** Fails closed: a missing timestamp, or a clock that was set backwards, locks. */
 export function isLockDue(
-  { lockEnabled, lockTimeoutMin, lastBackgroundAt }: Pick<Settings, 'lockEnabled' | 'lockTimeoutMin' | 'lastBackgroundAt'>,
+  {
+    lockEnabled,
+    lockTimeoutMin,
+    lastBackgroundAt,
+  }: Pick<Settings, 'lockEnabled' | 'lockTimeoutMin' | 'lastBackgroundAt'>,
   now: number,
   wasSystemPromptOpen: boolean,
 ): boolean {
   if (!lockEnabled) return false;
   if (lastBackgroundAt === null || now < lastBackgroundAt) return true;
-  const timeoutMinutes = Math.max(lockTimeoutMin, wasSystemPromptOpen ? SYSTEM_PROMPT_TIMEOUT_MINUTES : 0);
+  const timeoutMinutes = Math.max(
+    lockTimeoutMin,
+    wasSystemPromptOpen ? SYSTEM_PROMPT_TIMEOUT_MINUTES : 0,
+  );
   return now - lastBackgroundAt >= timeoutMinutes * MILLISECONDS_PER_MINUTE;
 }

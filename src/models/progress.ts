@@ -33,17 +33,15 @@ export function groupPhotosByLocation(
   locations: Tag[],
   measurementsByMediaId: ReadonlyMap<string, Measurement[]>,
 ): LocationProgress[] {
-  const photos = [...timeline]
-    .reverse()
-    .flatMap((visit) =>
-      visit.items
-        .filter((item) => item.kind === 'photo')
-        .map((item) => ({
-          ...item,
-          visitDate: visit.date,
-          measurements: measurementsByMediaId.get(item.id) ?? [],
-        })),
-    );
+  const photos = [...timeline].reverse().flatMap((visit) =>
+    visit.items
+      .filter((item) => item.kind === 'photo')
+      .map((item) => ({
+        ...item,
+        visitDate: visit.date,
+        measurements: measurementsByMediaId.get(item.id) ?? [],
+      })),
+  );
   return locations
     .map((location) => ({
       location,

@@ -7,7 +7,10 @@ export interface StorageUsage {
   freeByteCount: number | null;
 }
 
-export async function getStorageUsage({ database, platform }: ServiceContext): Promise<StorageUsage> {
+export async function getStorageUsage({
+  database,
+  platform,
+}: ServiceContext): Promise<StorageUsage> {
   const { storedByteCount } = await readLibraryTotals(database.reader);
   return { usedByteCount: storedByteCount, freeByteCount: await platform.files.getFreeByteCount() };
 }

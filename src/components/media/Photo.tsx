@@ -9,7 +9,10 @@ import { StoredImage } from './StoredImage';
 
 export type PhotoSource = Pick<MediaItem, 'fileUri' | 'thumbUri' | 'rotationDegrees'>;
 
-interface PhotoProps extends Pick<ImageProps, 'allowDownscaling' | 'onDisplay' | 'onError' | 'testID'> {
+interface PhotoProps extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'onDisplay' | 'onError' | 'testID'
+> {
   item: PhotoSource;
   /** Must have the aspect ratio of `getDisplayedSize(item)`; `fitSize` returns such a size. */
   size: Size;
@@ -23,7 +26,12 @@ export function Photo({ item, size, children, ...imageProps }: PhotoProps): Reac
   return (
     <RotatedBox size={size} rotationDegrees={item.rotationDegrees}>
       {path && (
-        <StoredImage path={path} contentFit="fill" style={StyleSheet.absoluteFill} {...imageProps} />
+        <StoredImage
+          path={path}
+          contentFit="fill"
+          style={StyleSheet.absoluteFill}
+          {...imageProps}
+        />
       )}
       {children}
     </RotatedBox>

@@ -17,7 +17,12 @@ interface ThumbnailProps {
 }
 
 /** Crops a thumbnail to `size`. It never decodes the original. */
-export function Thumbnail({ item, size, className = 'rounded-[10px]', children }: ThumbnailProps): ReactElement {
+export function Thumbnail({
+  item,
+  size,
+  className = 'rounded-[10px]',
+  children,
+}: ThumbnailProps): ReactElement {
   return (
     <View className={clsx('overflow-hidden bg-separator', className)} style={size}>
       {item.thumbUri && (

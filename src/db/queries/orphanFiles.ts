@@ -8,7 +8,11 @@ import { mediaItems } from '../schema/library';
 
 export type OrphanReason = (typeof orphanFiles.$inferSelect)['reason'];
 
-export async function markOrphanFiles(transaction: Transaction, paths: string[], reason: OrphanReason): Promise<void> {
+export async function markOrphanFiles(
+  transaction: Transaction,
+  paths: string[],
+  reason: OrphanReason,
+): Promise<void> {
   await transaction.run(sql`
     insert or replace into ${orphanFiles} (path, reason)
     select value, ${reason} from json_each(${JSON.stringify(paths)})`);

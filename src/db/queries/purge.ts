@@ -19,7 +19,11 @@ import { isComparisonOf, selectTargetIds } from './trash';
 /** Which trashed rows of each table to purge. */
 export type PurgeScope = Record<TrashableType, SQL>;
 
-export const WHOLE_TRASH: PurgeScope = { patient: sql`true`, visit: sql`true`, mediaItem: sql`true` };
+export const WHOLE_TRASH: PurgeScope = {
+  patient: sql`true`,
+  visit: sql`true`,
+  mediaItem: sql`true`,
+};
 
 export function createExpiryScope(retentionCutoff: number): PurgeScope {
   return {

@@ -13,13 +13,23 @@ export async function queueUploadJobs(transaction: Transaction, condition: SQL):
 }
 
 /** Returns true when a live item that was added in the time range has not reached the server. */
-export async function hasUnsentItems(queryable: Queryable, range: { after: number; until: number }): Promise<boolean> {
+export async function hasUnsentItems(
+  queryable: Queryable,
+  range: { after: number; until: number },
+): Promise<boolean> {
   const { itemCreatedAt, mediaId } = uploadJobs;
   const rows = await queryable
     .select({ mediaId })
     .from(uploadJobs)
     .crossJoin(mediaItems)
-    .where(and(gt(itemCreatedAt, range.after), lte(itemCreatedAt, range.until), eq(mediaItems.id, mediaId), isNull(mediaItems.deletedAt)))
+    .where(
+      and(
+        gt(itemCreatedAt, range.after),
+        lte(itemCreatedAt, range.until),
+        eq(mediaItems.id, mediaId),
+        isNull(mediaItems.deletedAt),
+      ),
+    )
     .limit(1);
   return rows.length > 0;
 }

@@ -41,7 +41,10 @@ export const uploadJobs = sqliteTable(
     queue: text().$type<'thumbnail' | MediaKind>().notNull().default('thumbnail'),
     refusalReason: text(),
   },
-  (table) => [index('upload_jobs_queue').on(table.refusalReason, table.queue), index('upload_jobs_age').on(table.itemCreatedAt)],
+  (table) => [
+    index('upload_jobs_queue').on(table.refusalReason, table.queue),
+    index('upload_jobs_age').on(table.itemCreatedAt),
+  ],
 );
 
 /** One row, once the library is bound to an account. */

@@ -58,16 +58,31 @@ export function BackupScreen(): ReactElement {
             title="Keep a second copy"
             message="One encrypted file holds your whole library. Save it away from this device. Only your recovery key opens it."
           />
-          <Button size="large" label="Back up now" isDisabled={!settings} onPress={() => (settings?.isRecoveryKeySaved ? startBackup() : setIsKeySheetOpen(true))} />
+          <Button
+            size="large"
+            label="Back up now"
+            isDisabled={!settings}
+            onPress={() => (settings?.isRecoveryKeySaved ? startBackup() : setIsKeySheetOpen(true))}
+          />
         </View>
       )}
       <ListGroup>
-        <ListRow title="Last backup" value={lastBackupAt ? formatRecentTime(lastBackupAt, clock.getTime()) : 'never'} />
+        <ListRow
+          title="Last backup"
+          value={lastBackupAt ? formatRecentTime(lastBackupAt, clock.getTime()) : 'never'}
+        />
         <ListRow title="Library size" value={usage && formatByteCount(usage.usedByteCount)} />
-        {settings?.isRecoveryKeySaved && <ListRow title="Recovery key" onPress={() => navigation.navigate('RecoveryKey')} />}
+        {settings?.isRecoveryKeySaved && (
+          <ListRow title="Recovery key" onPress={() => navigation.navigate('RecoveryKey')} />
+        )}
       </ListGroup>
       <ListGroup footer="Restoring adds what is missing and never overwrites newer work.">
-        <ListRow tone="action" title="Restore from a backup" isDisabled={job !== null} onPress={chooseFile} />
+        <ListRow
+          tone="action"
+          title="Restore from a backup"
+          isDisabled={job !== null}
+          onPress={chooseFile}
+        />
       </ListGroup>
       <Sheet title="Recovery key" isOpen={isKeySheetOpen} onClose={() => setIsKeySheetOpen(false)}>
         <SaveRecoveryKeyForm confirmLabel="Back up" onSaved={startBackup} />

@@ -42,16 +42,34 @@ export function RestoreSheet({ document, onClose }: RestoreSheetProps): ReactEle
   }
 
   return (
-    <Sheet title="Restore" cancelLabel={job ? null : 'Cancel'} onClose={() => !job && void closeSheet()}>
+    <Sheet
+      title="Restore"
+      cancelLabel={job ? null : 'Cancel'}
+      onClose={() => !job && void closeSheet()}
+    >
       <ListGroup>
-        <ListRow icon="backup" title={document.fileName} subtitle={formatByteCount(document.byteCount)} />
+        <ListRow
+          icon="backup"
+          title={document.fileName}
+          subtitle={formatByteCount(document.byteCount)}
+        />
       </ListGroup>
       {job ? (
         <BackupProgress job={job} />
       ) : (
         <>
-          <RecoveryKeyField value={keyInput} onChangeText={setKeyInput} error={isKeyError ? getUserMessage(error) : undefined} />
-          {error !== null && !isKeyError && <Banner variant="destructive" title="Could not restore" message={getUserMessage(error)} />}
+          <RecoveryKeyField
+            value={keyInput}
+            onChangeText={setKeyInput}
+            error={isKeyError ? getUserMessage(error) : undefined}
+          />
+          {error !== null && !isKeyError && (
+            <Banner
+              variant="destructive"
+              title="Could not restore"
+              message={getUserMessage(error)}
+            />
+          )}
           <Button size="large" label="Restore" onPress={startRestore} />
         </>
       )}

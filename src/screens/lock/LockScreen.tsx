@@ -16,7 +16,12 @@ interface LockScreenProps {
 
 export function LockScreen({ promptsAtOnce, onUnlock }: LockScreenProps): ReactElement {
   const securityLevel = useSecurityLevel();
-  const { mutate: requestUnlock, data: result, isPending, error: unlockError } = useUnlock(onUnlock);
+  const {
+    mutate: requestUnlock,
+    data: result,
+    isPending,
+    error: unlockError,
+  } = useUnlock(onUnlock);
   const removeLock = useRemoveLock(onUnlock);
   const error = unlockError ?? removeLock.error;
 
@@ -26,7 +31,10 @@ export function LockScreen({ promptsAtOnce, onUnlock }: LockScreenProps): ReactE
 
   return (
     <Screen>
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow items-center justify-center p-8">
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow items-center justify-center p-8"
+      >
         <AppMark size={96} />
         <Text role="heading" variant="title1" className="mt-6 text-center">
           Sameframe is locked
@@ -42,7 +50,11 @@ export function LockScreen({ promptsAtOnce, onUnlock }: LockScreenProps): ReactE
                 title="This device has no passcode"
                 message="App lock cannot work without one. Your records are safe. Set a passcode, then turn App lock on again in Settings."
               />
-              <Button size="large" label="Continue without App lock" onPress={() => removeLock.mutate()} />
+              <Button
+                size="large"
+                label="Continue without App lock"
+                onPress={() => removeLock.mutate()}
+              />
             </>
           ) : (
             <Button
@@ -53,7 +65,12 @@ export function LockScreen({ promptsAtOnce, onUnlock }: LockScreenProps): ReactE
               onPress={() => requestUnlock()}
             />
           )}
-          {result === 'failed' && <Banner variant="destructive" message="Sameframe could not confirm that it is you. Try again." />}
+          {result === 'failed' && (
+            <Banner
+              variant="destructive"
+              message="Sameframe could not confirm that it is you. Try again."
+            />
+          )}
           {error && <Banner variant="destructive" message={getUserMessage(error)} />}
         </View>
       </ScrollView>

@@ -10,7 +10,7 @@ export function PrivacyCover(): ReactElement {
   return (
     <WindowCover>
       <BlurView intensity={100} style={StyleSheet.absoluteFill} />
-      <View className="absolute inset-0 bg-page opacity-70 android:opacity-100" />
+      <View className="android:opacity-100 absolute inset-0 bg-page opacity-70" />
       <View testID="privacy-cover" className="flex-1 items-center justify-center">
         <AppMark size={96} />
       </View>

@@ -23,7 +23,11 @@ const REASON_TEXTS: Record<PaywallReason, string> = {
 };
 
 const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
-  { icon: 'infinity', title: 'Unlimited photos and videos', detail: 'Keep every visit of every patient.' },
+  {
+    icon: 'infinity',
+    title: 'Unlimited photos and videos',
+    detail: 'Keep every visit of every patient.',
+  },
   { icon: 'selectMany', title: 'Organize many at once', detail: 'Move or retag a whole visit.' },
   { icon: 'photo', title: 'No watermark', detail: 'Clean exports for the chart.' },
 ];
@@ -35,13 +39,23 @@ function PaywallContent({ reason }: { reason: PaywallReason }): ReactElement {
   function getExplanation(): string {
     if (plan?.isSubscribed) return 'Your subscription is active. Thank you.';
     const isFull = reason === 'cap' && plan?.remainingCapacity === 0;
-    return isFull ? `You have used all ${FREE_ITEM_CAP} free photos and videos.` : REASON_TEXTS[reason];
+    return isFull
+      ? `You have used all ${FREE_ITEM_CAP} free photos and videos.`
+      : REASON_TEXTS[reason];
   }
 
   return (
     <View className="grow gap-6 px-5 pb-6 pt-9">
-      <LinearGradient colors={[colors.proTint, colors.page]} className="absolute inset-x-0 top-0 h-[260px]" />
-      <IconButton icon="close" label="Close" onPress={closePaywall} className="absolute left-4 top-4 z-10" />
+      <LinearGradient
+        colors={[colors.proTint, colors.page]}
+        className="absolute inset-x-0 top-0 h-[260px]"
+      />
+      <IconButton
+        icon="close"
+        label="Close"
+        onPress={closePaywall}
+        className="absolute left-4 top-4 z-10"
+      />
       <View className="items-center">
         <AppMark size={76} />
         <Text role="heading" variant="title1" className="mt-3.5 text-center">
@@ -66,7 +80,11 @@ function PaywallContent({ reason }: { reason: PaywallReason }): ReactElement {
           </View>
         ))}
       </View>
-      {plan?.isSubscribed ? <Button size="large" variant="pro" label="Done" onPress={closePaywall} /> : <PlanChooser onSubscribe={closePaywall} />}
+      {plan?.isSubscribed ? (
+        <Button size="large" variant="pro" label="Done" onPress={closePaywall} />
+      ) : (
+        <PlanChooser onSubscribe={closePaywall} />
+      )}
     </View>
   );
 }

@@ -18,7 +18,9 @@ export function PlanCard({ product, isSelected, onPress }: PlanCardProps): React
   const isYearly = product.period === 'year';
   const title = isYearly ? 'Yearly' : 'Monthly';
   const price = formatPrice(product.price, product.currencyCode);
-  const detail = isYearly ? `${formatPrice(product.price / 12, product.currencyCode)} a month` : 'Billed monthly';
+  const detail = isYearly
+    ? `${formatPrice(product.price / 12, product.currencyCode)} a month`
+    : 'Billed monthly';
 
   return (
     <Touchable
@@ -27,7 +29,10 @@ export function PlanCard({ product, isSelected, onPress }: PlanCardProps): React
       aria-label={`${title}, ${price}, ${detail}`}
       haptic="selection"
       onPress={onPress}
-      className={clsx('flex-1 gap-1 rounded-card border-2 bg-card p-3', isSelected ? 'border-pro' : 'border-separator')}
+      className={clsx(
+        'flex-1 gap-1 rounded-card border-2 bg-card p-3',
+        isSelected ? 'border-pro' : 'border-separator',
+      )}
     >
       <View className="flex-row items-center justify-between">
         <Text variant="subhead" weight="semibold" className="shrink">

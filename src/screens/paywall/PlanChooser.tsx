@@ -11,7 +11,10 @@ import { showToast } from '../../stores/toastStore';
 import { formatPrice } from './formatPrice';
 import { PlanCard } from './PlanCard';
 
-const SUCCESS_MESSAGES = { purchase: 'Welcome to Sameframe Pro', restore: 'Sameframe Pro is restored' };
+const SUCCESS_MESSAGES = {
+  purchase: 'Welcome to Sameframe Pro',
+  restore: 'Sameframe Pro is restored',
+};
 
 const INACTIVE_MESSAGES = {
   purchase: 'The store has not confirmed the purchase yet. Sameframe Pro starts when it does.',
@@ -53,7 +56,13 @@ export function PlanChooser({ onSubscribe }: { onSubscribe: () => void }): React
           title="The store could not be reached"
           message="Check your connection and try again. Your records are not affected."
         />
-        <Button size="large" variant="pro" icon="retry" label="Retry" onPress={() => products.refetch()} />
+        <Button
+          size="large"
+          variant="pro"
+          icon="retry"
+          label="Retry"
+          onPress={() => products.refetch()}
+        />
       </View>
     );
   }
@@ -63,13 +72,23 @@ export function PlanChooser({ onSubscribe }: { onSubscribe: () => void }): React
     <View className="gap-4">
       <View role="radiogroup" aria-label="Plan" className="flex-row gap-2.5">
         {plans.map((plan) => (
-          <PlanCard key={plan.productId} product={plan} isSelected={plan === selectedPlan} onPress={() => setPeriod(plan.period)} />
+          <PlanCard
+            key={plan.productId}
+            product={plan}
+            isSelected={plan === selectedPlan}
+            onPress={() => setPeriod(plan.period)}
+          />
         ))}
       </View>
       {request.error && (
-        <Banner variant={hasErrorCode(request.error, 'purchase-cancelled') ? 'neutral' : 'destructive'} message={getUserMessage(request.error)} />
+        <Banner
+          variant={hasErrorCode(request.error, 'purchase-cancelled') ? 'neutral' : 'destructive'}
+          message={getUserMessage(request.error)}
+        />
       )}
-      {request.data === false && <Banner variant="neutral" message={INACTIVE_MESSAGES[request.variables.type]} />}
+      {request.data === false && (
+        <Banner variant="neutral" message={INACTIVE_MESSAGES[request.variables.type]} />
+      )}
       <View className="gap-1.5">
         <Button
           size="large"

@@ -1,3 +1,5 @@
 export function formatPrice(amount: number, currencyCode: string): string {
-  return new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode }).format(amount);
+  return new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode }).format(
+    amount,
+  );
 }

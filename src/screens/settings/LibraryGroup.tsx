@@ -8,7 +8,9 @@ import { TRASH_RETENTION_DAYS } from '../../models/retention';
 import type { TagKind } from '../../models/tags';
 
 function useActiveTagCount(kind: TagKind): string | undefined {
-  return useTags(kind).data?.filter((tag) => !tag.archived).length.toString();
+  return useTags(kind)
+    .data?.filter((tag) => !tag.archived)
+    .length.toString();
 }
 
 export function LibraryGroup(): ReactElement {
@@ -18,11 +20,39 @@ export function LibraryGroup(): ReactElement {
 
   return (
     <ListGroup header="Library">
-      <ListRow icon="location" iconColor="teal" title="Locations" value={locationCount} onPress={() => navigation.navigate('TagSettings', { kind: 'location' })} />
-      <ListRow icon="procedure" iconColor="green" title="Procedures" value={procedureCount} onPress={() => navigation.navigate('TagSettings', { kind: 'procedure' })} />
-      <ListRow icon="series" iconColor="indigo" title="Series" onPress={() => navigation.navigate('SeriesSettings')} />
-      <ListRow icon="clinic" iconColor="orange" title="Clinic and consent" onPress={() => navigation.navigate('ClinicSettings')} />
-      <ListRow icon="trash" iconColor="gray" title="Trash" value={`Kept ${TRASH_RETENTION_DAYS} days`} onPress={() => navigation.navigate('Trash')} />
+      <ListRow
+        icon="location"
+        iconColor="teal"
+        title="Locations"
+        value={locationCount}
+        onPress={() => navigation.navigate('TagSettings', { kind: 'location' })}
+      />
+      <ListRow
+        icon="procedure"
+        iconColor="green"
+        title="Procedures"
+        value={procedureCount}
+        onPress={() => navigation.navigate('TagSettings', { kind: 'procedure' })}
+      />
+      <ListRow
+        icon="series"
+        iconColor="indigo"
+        title="Series"
+        onPress={() => navigation.navigate('SeriesSettings')}
+      />
+      <ListRow
+        icon="clinic"
+        iconColor="orange"
+        title="Clinic and consent"
+        onPress={() => navigation.navigate('ClinicSettings')}
+      />
+      <ListRow
+        icon="trash"
+        iconColor="gray"
+        title="Trash"
+        value={`Kept ${TRASH_RETENTION_DAYS} days`}
+        onPress={() => navigation.navigate('Trash')}
+      />
     </ListGroup>
   );
 }

@@ -27,14 +27,35 @@ export function LockGroup({ settings }: { settings: Settings }): ReactElement {
 
   return (
     <ListGroup header="Privacy" separatorInset="icon">
-      <ListRow icon="lock" title="App lock" accessory="switch" isChecked={lockEnabled} onPress={() => changeLock.run(!lockEnabled)} />
+      <ListRow
+        icon="lock"
+        title="App lock"
+        accessory="switch"
+        isChecked={lockEnabled}
+        onPress={() => changeLock.run(!lockEnabled)}
+      />
       {lockEnabled && (
         <Menu label="Lock after" items={timeoutItems}>
-          {(openMenu) => <ListRow icon="timer" iconColor="indigo" title="Lock after" value={timeoutLabel} onPress={openMenu} />}
+          {(openMenu) => (
+            <ListRow
+              icon="timer"
+              iconColor="indigo"
+              title="Lock after"
+              value={timeoutLabel}
+              onPress={openMenu}
+            />
+          )}
         </Menu>
       )}
-      {lockEnabled && <ListRow icon="shield" iconColor="gray" tone="action" title="Lock now" onPress={lockNow} />}
-      <ListRow icon="privacy" iconColor="pink" title="Your privacy" onPress={() => navigation.navigate('Privacy')} />
+      {lockEnabled && (
+        <ListRow icon="shield" iconColor="gray" tone="action" title="Lock now" onPress={lockNow} />
+      )}
+      <ListRow
+        icon="privacy"
+        iconColor="pink"
+        title="Your privacy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </ListGroup>
   );
 }

@@ -17,7 +17,9 @@ interface PlanSummaryProps {
 
 export function PlanSummary({ plan, entitlement }: PlanSummaryProps): ReactElement {
   const { isSubscribed, activeItemCount } = plan;
-  const expiryDate = entitlement?.expiresAt ? formatDate(getLocalDate(entitlement.expiresAt)) : null;
+  const expiryDate = entitlement?.expiresAt
+    ? formatDate(getLocalDate(entitlement.expiresAt))
+    : null;
   const subscribedDetail = expiryDate ? `Active until ${expiryDate}` : 'Active';
 
   return (
@@ -30,9 +32,19 @@ export function PlanSummary({ plan, entitlement }: PlanSummaryProps): ReactEleme
             {isSubscribed ? subscribedDetail : `${activeItemCount} of ${FREE_ITEM_CAP} items used`}
           </Text>
         </View>
-        <Button size="small" variant="proTinted" label={isSubscribed ? 'Details' : 'Upgrade'} onPress={() => openPaywall('upgrade')} />
+        <Button
+          size="small"
+          variant="proTinted"
+          label={isSubscribed ? 'Details' : 'Upgrade'}
+          onPress={() => openPaywall('upgrade')}
+        />
       </View>
-      {!isSubscribed && <ProgressBar label="Free items used" progress={Math.min(activeItemCount / FREE_ITEM_CAP, 1)} />}
+      {!isSubscribed && (
+        <ProgressBar
+          label="Free items used"
+          progress={Math.min(activeItemCount / FREE_ITEM_CAP, 1)}
+        />
+      )}
       {!isSubscribed && expiryDate && (
         <Text variant="footnote" tone="secondary">
           {`Sameframe Pro ended on ${expiryDate}. Nothing was deleted.`}

@@ -21,11 +21,18 @@ import { StorageGroup } from './StorageGroup';
 function RestorePurchasesGroup(): ReactElement {
   const restore = useAction('Could not restore purchases', async (context) => {
     const isRestored = await restorePurchases(context);
-    showToast({ message: isRestored ? 'Sameframe Pro is restored' : 'No active subscription was found' });
+    showToast({
+      message: isRestored ? 'Sameframe Pro is restored' : 'No active subscription was found',
+    });
   });
   return (
     <ListGroup>
-      <ListRow tone="action" title="Restore purchases" isLoading={restore.isRunning} onPress={() => restore.run()} />
+      <ListRow
+        tone="action"
+        title="Restore purchases"
+        isLoading={restore.isRunning}
+        onPress={() => restore.run()}
+      />
     </ListGroup>
   );
 }
@@ -35,7 +42,14 @@ function SettingsContent(): ReactElement {
   const plan = usePlan();
   const failedQuery = [settings, plan].find((query) => query.isError);
 
-  if (failedQuery) return <ErrorState title="Could not load Settings" error={failedQuery.error} onRetry={failedQuery.refetch} />;
+  if (failedQuery)
+    return (
+      <ErrorState
+        title="Could not load Settings"
+        error={failedQuery.error}
+        onRetry={failedQuery.refetch}
+      />
+    );
   if (!settings.data || !plan.data) return <ListSkeleton label="Loading Settings" />;
   return (
     <>

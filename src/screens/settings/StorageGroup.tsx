@@ -19,14 +19,22 @@ export function StorageGroup({ lastBackupAt }: { lastBackupAt: number | null }):
       <ListRow
         icon="backup"
         title="Backup"
-        subtitle={lastBackupAt === null ? 'No backup yet' : `Last backup ${formatRecentTime(lastBackupAt, clock.getTime())}`}
+        subtitle={
+          lastBackupAt === null
+            ? 'No backup yet'
+            : `Last backup ${formatRecentTime(lastBackupAt, clock.getTime())}`
+        }
         onPress={() => navigation.navigate('Backup')}
       />
       <ListRow
         icon="storage"
         iconColor="gray"
         title="Storage used"
-        subtitle={freeByteCount === null ? undefined : `${formatByteCount(freeByteCount)} free on this device`}
+        subtitle={
+          freeByteCount === null
+            ? undefined
+            : `${formatByteCount(freeByteCount)} free on this device`
+        }
         value={usage && formatByteCount(usage.usedByteCount)}
       />
     </ListGroup>

@@ -28,7 +28,13 @@ interface TagPickerSheetProps {
   onClose: () => void;
 }
 
-export function TagPickerSheet({ kind, patientId, selectedId, onSelect, onClose }: TagPickerSheetProps): ReactElement {
+export function TagPickerSheet({
+  kind,
+  patientId,
+  selectedId,
+  onSelect,
+  onClose,
+}: TagPickerSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const tags = useTags(kind);
   const patientTags = usePatientTags(kind, patientId);
@@ -65,7 +71,13 @@ export function TagPickerSheet({ kind, patientId, selectedId, onSelect, onClose 
 
   return (
     <Sheet title={TEXTS[kind].title} height="full" onClose={onClose}>
-      <SearchField label={TEXTS[kind].search} placeholder={TEXTS[kind].search} ground="page" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={TEXTS[kind].search}
+        placeholder={TEXTS[kind].search}
+        ground="page"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {tags.isError ? (
         <ErrorState title="Could not load the list" error={tags.error} onRetry={tags.refetch} />
       ) : tags.isPending || patientTags.isPending ? (
@@ -75,7 +87,12 @@ export function TagPickerSheet({ kind, patientId, selectedId, onSelect, onClose 
           {renderGroup('Recent for this patient', recentTags)}
           {renderGroup(TEXTS[kind].all, otherTags)}
           {canAdd && (
-            <Button variant="tinted" icon="add" label={`Add “${cleanText(searchText)}”`} onPress={addAndSelectTag} />
+            <Button
+              variant="tinted"
+              icon="add"
+              label={`Add “${cleanText(searchText)}”`}
+              onPress={addAndSelectTag}
+            />
           )}
         </>
       )}

@@ -32,30 +32,61 @@ export function TagSettingsScreen(): ReactElement {
   const activeTags = tags.data?.filter((tag) => !tag.archived) ?? [];
   const matchingTags = activeTags.filter(isMatch);
   const archivedTags = tags.data?.filter((tag) => tag.archived && isMatch(tag)) ?? [];
-  const addAction = { label: `Add ${kind}`, icon: 'add', onPress: () => setEditor({ tag: null }) } as const;
+  const addAction = {
+    label: `Add ${kind}`,
+    icon: 'add',
+    onPress: () => setEditor({ tag: null }),
+  } as const;
 
   function listMenuItems(tag: Tag): MenuItem[] {
     const index = activeTags.indexOf(tag);
     function createMoveItem(label: string, icon: MenuItem['icon'], targetIndex: number): MenuItem {
       const target = activeTags[targetIndex] ?? tag;
-      return { label, icon, isDisabled: target === tag, onPress: () => move.run(kind, tag.id, target.id) };
+      return {
+        label,
+        icon,
+        isDisabled: target === tag,
+        onPress: () => move.run(kind, tag.id, target.id),
+      };
     }
     return [
       { label: 'Rename', icon: 'edit', onPress: () => setEditor({ tag }) },
       { ...createMoveItem('Move to top', 'chevronUp', 0), startsGroup: true },
       createMoveItem('Move up', 'moveUp', index - 1),
       createMoveItem('Move down', 'moveDown', index + 1),
-      { label: 'Archive', icon: 'archive', startsGroup: true, onPress: () => archive.run(kind, tag.id, true) },
+      {
+        label: 'Archive',
+        icon: 'archive',
+        startsGroup: true,
+        onPress: () => archive.run(kind, tag.id, true),
+      },
     ];
   }
 
   return (
-    <Page title={kind === 'location' ? 'Locations' : 'Procedures'} onBack={navigation.goBack} actions={<IconButton variant="filled" {...addAction} />}>
-      <SearchField label={`Search ${kind}s`} placeholder="Search" ground="page" value={searchText} onChangeText={setSearchText} />
+    <Page
+      title={kind === 'location' ? 'Locations' : 'Procedures'}
+      onBack={navigation.goBack}
+      actions={<IconButton variant="filled" {...addAction} />}
+    >
+      <SearchField
+        label={`Search ${kind}s`}
+        placeholder="Search"
+        ground="page"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {tags.isPending && <ListSkeleton label={`Loading ${kind}s`} leading="none" />}
-      {tags.isError && <ErrorState title="Could not load the list" error={tags.error} onRetry={tags.refetch} />}
+      {tags.isError && (
+        <ErrorState title="Could not load the list" error={tags.error} onRetry={tags.refetch} />
+      )}
       {tags.isSuccess && matchingTags.length + archivedTags.length === 0 && (
-        <EmptyState icon="search" title="No matches" message={`No ${kind} has that name yet.`} action={addAction} />
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message={`No ${kind} has that name yet.`}
+          action={addAction}
+        />
       )}
       {matchingTags.length > 0 && (
         <ListGroup>
@@ -68,7 +99,15 @@ export function TagSettingsScreen(): ReactElement {
               onPress={() => setEditor({ tag })}
               trailing={
                 <Menu label={tag.name} items={listMenuItems(tag)}>
-                  {(openMenu) => <IconButton icon="more" variant="plain" tone="secondary" label={`Actions for ${tag.name}`} onPress={openMenu} />}
+                  {(openMenu) => (
+                    <IconButton
+                      icon="more"
+                      variant="plain"
+                      tone="secondary"
+                      label={`Actions for ${tag.name}`}
+                      onPress={openMenu}
+                    />
+                  )}
                 </Menu>
               }
             />
@@ -76,13 +115,24 @@ export function TagSettingsScreen(): ReactElement {
         </ListGroup>
       )}
       {archivedTags.length > 0 && (
-        <ListGroup header="Archived" footer="Hidden when you tag a new photo, and still shown on earlier ones.">
+        <ListGroup
+          header="Archived"
+          footer="Hidden when you tag a new photo, and still shown on earlier ones."
+        >
           {archivedTags.map((tag) => (
             <ListRow
               key={tag.id}
               title={tag.name}
               tone="secondary"
-              trailing={<Button size="small" variant="tinted" label="Unarchive" aria-label={`Unarchive ${tag.name}`} onPress={() => archive.run(kind, tag.id, false)} />}
+              trailing={
+                <Button
+                  size="small"
+                  variant="tinted"
+                  label="Unarchive"
+                  aria-label={`Unarchive ${tag.name}`}
+                  onPress={() => archive.run(kind, tag.id, false)}
+                />
+              }
             />
           ))}
         </ListGroup>

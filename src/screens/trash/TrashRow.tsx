@@ -31,13 +31,24 @@ function EntryPicture({ entry, title }: Pick<TrashRowProps, 'entry' | 'title'>):
   if (entry.type === 'patient') return <Avatar name={title} size={PICTURE_SIZE.width} />;
   if (entry.item?.thumbUri) return <Thumbnail item={entry.item} size={PICTURE_SIZE} />;
   return (
-    <View className="items-center justify-center rounded-thumbnail bg-action-tint" style={PICTURE_SIZE}>
+    <View
+      className="items-center justify-center rounded-thumbnail bg-action-tint"
+      style={PICTURE_SIZE}
+    >
       <Icon name={entry.item?.kind ?? 'calendar'} tone="action" />
     </View>
   );
 }
 
-export function TrashRow({ entry, title, detail, isFirst, isLast, onRestore, onDelete }: TrashRowProps): ReactElement {
+export function TrashRow({
+  entry,
+  title,
+  detail,
+  isFirst,
+  isLast,
+  onRestore,
+  onDelete,
+}: TrashRowProps): ReactElement {
   const { isTablet } = useLayout();
   const dayCount = countRemainingDays(entry.retentionStartedAt, usePlatform().clock.getTime());
   const restoreLabel = `Restore ${title}, ${detail}`;
@@ -53,16 +64,38 @@ export function TrashRow({ entry, title, detail, isFirst, isLast, onRestore, onD
           <Text variant="footnote" tone="secondary">
             {detail}
           </Text>
-          <Text variant="footnote" tone={dayCount <= WARNING_DAY_COUNT ? 'destructive' : 'secondary'}>
+          <Text
+            variant="footnote"
+            tone={dayCount <= WARNING_DAY_COUNT ? 'destructive' : 'secondary'}
+          >
             {dayCount === 0 ? 'Last day' : `${formatCount(dayCount, 'day')} left`}
           </Text>
         </View>
         {isTablet ? (
-          <Button size="small" variant="tinted" label="Restore" aria-label={restoreLabel} className="mr-1" onPress={onRestore} />
+          <Button
+            size="small"
+            variant="tinted"
+            label="Restore"
+            aria-label={restoreLabel}
+            className="mr-1"
+            onPress={onRestore}
+          />
         ) : (
-          <IconButton icon="restore" variant="plain" tone="action" label={restoreLabel} onPress={onRestore} />
+          <IconButton
+            icon="restore"
+            variant="plain"
+            tone="action"
+            label={restoreLabel}
+            onPress={onRestore}
+          />
         )}
-        <IconButton icon="deleteForever" variant="plain" tone="destructive" label={`Delete permanently ${title}, ${detail}`} onPress={onDelete} />
+        <IconButton
+          icon="deleteForever"
+          variant="plain"
+          tone="destructive"
+          label={`Delete permanently ${title}, ${detail}`}
+          onPress={onDelete}
+        />
       </View>
       {!isLast && <View className="ml-20 h-px bg-separator" />}
     </View>

@@ -23,11 +23,21 @@ export function TrashScreen(): ReactElement {
   const entryCount = entries.data?.length ?? 0;
 
   function renderContent(): ReactElement {
-    if (purgeProgress !== null) return <ProgressPanel title="Erasing files" progress={purgeProgress} />;
-    if (entries.isError) return <ErrorState title="Could not load Trash" error={entries.error} onRetry={entries.refetch} />;
+    if (purgeProgress !== null)
+      return <ProgressPanel title="Erasing files" progress={purgeProgress} />;
+    if (entries.isError)
+      return (
+        <ErrorState title="Could not load Trash" error={entries.error} onRetry={entries.refetch} />
+      );
     if (entries.isPending) return <ListSkeleton label="Loading Trash" leading="thumbnail" />;
     if (entryCount === 0) {
-      return <EmptyState icon="trash" title="Trash is empty" message="Patients, visits and photos that you delete wait here, in case you need them back." />;
+      return (
+        <EmptyState
+          icon="trash"
+          title="Trash is empty"
+          message="Patients, visits and photos that you delete wait here, in case you need them back."
+        />
+      );
     }
     return (
       <FlashList
@@ -58,8 +68,18 @@ export function TrashScreen(): ReactElement {
       actions={
         entryCount > 0 && (
           <>
-            <Button variant="card" label="Restore all" isLoading={isRestoring} onPress={() => restoreSelection('all')} />
-            <Button variant="card" tone="destructive" label="Delete all" onPress={() => void purgeSelection('all')} />
+            <Button
+              variant="card"
+              label="Restore all"
+              isLoading={isRestoring}
+              onPress={() => restoreSelection('all')}
+            />
+            <Button
+              variant="card"
+              tone="destructive"
+              label="Delete all"
+              onPress={() => void purgeSelection('all')}
+            />
           </>
         )
       }

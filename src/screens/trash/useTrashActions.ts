@@ -8,10 +8,19 @@ import { confirmAction } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 
 const PURGE_QUESTIONS = {
-  patient: { title: 'Delete this patient permanently?', scope: 'The patient and all of their visits, photos and videos' },
+  patient: {
+    title: 'Delete this patient permanently?',
+    scope: 'The patient and all of their visits, photos and videos',
+  },
   visit: { title: 'Delete this visit permanently?', scope: 'The visit and its photos and videos' },
-  mediaItem: { title: 'Delete this item permanently?', scope: 'The item, its annotations and its comparisons' },
-  all: { title: 'Delete everything in Trash?', scope: 'All patients, visits, photos and videos in Trash' },
+  mediaItem: {
+    title: 'Delete this item permanently?',
+    scope: 'The item, its annotations and its comparisons',
+  },
+  all: {
+    title: 'Delete everything in Trash?',
+    scope: 'All patients, visits, photos and videos in Trash',
+  },
 };
 
 /** A purge shorter than this many files finishes before a progress bar could be read. */
@@ -31,22 +40,34 @@ export function useTrashActions(): TrashActions {
   const [purgeProgress, setPurgeProgress] = useState<number | null>(null);
 
   function reportProgress(completedCount: number, totalCount: number): void {
-    if (totalCount >= MIN_PROGRESS_FILE_COUNT) setPurgeProgress(Math.floor((completedCount / totalCount) * 100) / 100);
+    if (totalCount >= MIN_PROGRESS_FILE_COUNT)
+      setPurgeProgress(Math.floor((completedCount / totalCount) * 100) / 100);
   }
 
   const restore = useAction('Could not restore', async (context, selection: Selection) => {
-    await (selection === 'all' ? restoreWholeTrash(context) : restoreFromTrash(context, [selection]));
+    await (selection === 'all'
+      ? restoreWholeTrash(context)
+      : restoreFromTrash(context, [selection]));
     showToast({ kind: 'success', message: 'Restored' });
   });
 
   const purge = useAction('Could not delete', async (context, selection: Selection) => {
     const { title, scope } = PURGE_QUESTIONS[selection === 'all' ? 'all' : selection.type];
     const message = `${scope} will be erased, also from your synced devices. This cannot be undone.`;
-    if (!(await confirmAction({ title, message, confirmLabel: 'Delete', isDestructive: true }))) return;
-    const purging = selection === 'all' ? emptyTrash(context, reportProgress) : purgeFromTrash(context, [selection], reportProgress);
+    if (!(await confirmAction({ title, message, confirmLabel: 'Delete', isDestructive: true })))
+      return;
+    const purging =
+      selection === 'all'
+        ? emptyTrash(context, reportProgress)
+        : purgeFromTrash(context, [selection], reportProgress);
     await purging.finally(() => setPurgeProgress(null));
     showToast({ message: 'Deleted permanently' });
   });
 
-  return { restoreSelection: restore.run, purgeSelection: purge.run, purgeProgress, isRestoring: restore.isRunning };
+  return {
+    restoreSelection: restore.run,
+    purgeSelection: purge.run,
+    purgeProgress,
+    isRestoring: restore.isRunning,
+  };
 }

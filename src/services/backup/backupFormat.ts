@@ -46,15 +46,20 @@ export type FileEntry = z.infer<typeof fileEntrySchema>;
 const REFUSAL_MESSAGES = {
   'not-a-backup': 'This file is not a Sameframe backup.',
   'newer-format': 'This backup was made by a newer version of Sameframe. Update the app first.',
-  'wrong-key': 'This recovery key does not open this backup. Use the key of the device that made it.',
+  'wrong-key':
+    'This recovery key does not open this backup. Use the key of the device that made it.',
   truncated: 'This backup is incomplete. It may not have finished copying.',
   altered: 'This backup is damaged or was changed after it was made.',
 };
 
 export function createBackupError(reason: keyof typeof REFUSAL_MESSAGES, detail: string): AppError {
-  return new AppError(reason === 'wrong-key' ? 'invalid-input' : 'unreadable-file', `Backup refused as ${reason}: ${detail}`, {
-    userMessage: REFUSAL_MESSAGES[reason],
-  });
+  return new AppError(
+    reason === 'wrong-key' ? 'invalid-input' : 'unreadable-file',
+    `Backup refused as ${reason}: ${detail}`,
+    {
+      userMessage: REFUSAL_MESSAGES[reason],
+    },
+  );
 }
 
 export function encodeUint32(value: number): Uint8Array {

@@ -1,7 +1,19 @@
 import type { DocumentReader, ServicePlatform } from '../../platform/types';
 import { createKeyCipher } from '../../sync/keyStore';
 import {
-  BACKUP_ID_BYTE_COUNT, concatenateBytes, createBackupError, decodeUint32, DIGEST_BYTE_COUNT, encodeUint32, entrySchema, FORMAT_VERSION, KEY_CHECK_BYTE_COUNT, MAGIC_BYTES, MAX_FRAME_BYTE_COUNT, UINT32_BYTE_COUNT, type Entry,
+  BACKUP_ID_BYTE_COUNT,
+  concatenateBytes,
+  createBackupError,
+  decodeUint32,
+  DIGEST_BYTE_COUNT,
+  encodeUint32,
+  entrySchema,
+  FORMAT_VERSION,
+  KEY_CHECK_BYTE_COUNT,
+  MAGIC_BYTES,
+  MAX_FRAME_BYTE_COUNT,
+  UINT32_BYTE_COUNT,
+  type Entry,
 } from './backupFormat';
 
 const PREFIX_BYTE_COUNT = MAGIC_BYTES.length + UINT32_BYTE_COUNT + BACKUP_ID_BYTE_COUNT;
@@ -18,7 +30,11 @@ function startsWithBytes(bytes: Uint8Array, expectedBytes: Uint8Array): boolean 
   return expectedBytes.every((byte, index) => bytes[index] === byte);
 }
 
-async function readExactly(document: DocumentReader, offset: number, length: number): Promise<Uint8Array> {
+async function readExactly(
+  document: DocumentReader,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
   if (offset + length > document.byteCount) {
     throw createBackupError('truncated', `offset ${offset} and length ${length} exceed the file`);
   }
@@ -26,16 +42,29 @@ async function readExactly(document: DocumentReader, offset: number, length: num
 }
 
 /** Checks all that can be checked without the key. */
-export async function readHeader(platform: ServicePlatform, document: DocumentReader): Promise<{ prefix: Uint8Array; keyCheck: Uint8Array }> {
-  if (!startsWithBytes(await document.readBytes({ offset: 0, length: MAGIC_BYTES.length }), MAGIC_BYTES)) {
+export async function readHeader(
+  platform: ServicePlatform,
+  document: DocumentReader,
+): Promise<{ prefix: Uint8Array; keyCheck: Uint8Array }> {
+  if (
+    !startsWithBytes(
+      await document.readBytes({ offset: 0, length: MAGIC_BYTES.length }),
+      MAGIC_BYTES,
+    )
+  ) {
     throw createBackupError('not-a-backup', 'the magic bytes differ');
   }
   const header = await readExactly(document, 0, HEADER_BYTE_COUNT);
   const formatVersion = decodeUint32(header, MAGIC_BYTES.length);
-  if (formatVersion > FORMAT_VERSION) throw createBackupError('newer-format', `formatVersion is ${formatVersion}`);
+  if (formatVersion > FORMAT_VERSION)
+    throw createBackupError('newer-format', `formatVersion is ${formatVersion}`);
   const digest = await platform.crypto.computeSha256(header.slice(0, -DIGEST_BYTE_COUNT));
-  if (!startsWithBytes(header.slice(-DIGEST_BYTE_COUNT), digest)) throw createBackupError('altered', 'the header digest differs');
-  return { prefix: header.slice(0, PREFIX_BYTE_COUNT), keyCheck: header.slice(PREFIX_BYTE_COUNT, -DIGEST_BYTE_COUNT) };
+  if (!startsWithBytes(header.slice(-DIGEST_BYTE_COUNT), digest))
+    throw createBackupError('altered', 'the header digest differs');
+  return {
+    prefix: header.slice(0, PREFIX_BYTE_COUNT),
+    keyCheck: header.slice(PREFIX_BYTE_COUNT, -DIGEST_BYTE_COUNT),
+  };
 }
 
 function decodeFrame(plaintext: Uint8Array): Pick<Frame, 'entry' | 'bytes'> {
@@ -59,7 +88,8 @@ export async function readFrames(
 
   for (let offset = HEADER_BYTE_COUNT, frameIndex = 0; ; frameIndex++) {
     const length = decodeUint32(await readExactly(document, offset, UINT32_BYTE_COUNT));
-    if (length > MAX_FRAME_BYTE_COUNT) throw createBackupError('altered', `frame ${frameIndex} has length ${length}`);
+    if (length > MAX_FRAME_BYTE_COUNT)
+      throw createBackupError('altered', `frame ${frameIndex} has length ${length}`);
     const ciphertext = await readExactly(document, offset + UINT32_BYTE_COUNT, length);
     offset += UINT32_BYTE_COUNT + length;
     const frame = await cipher
@@ -69,7 +99,8 @@ export async function readFrames(
         throw createBackupError('altered', `frame ${frameIndex} is not authentic`);
       });
     const isLast = frame.entry.type === 'end';
-    if (isLast && offset < document.byteCount) throw createBackupError('altered', `bytes follow offset ${offset}`);
+    if (isLast && offset < document.byteCount)
+      throw createBackupError('altered', `bytes follow offset ${offset}`);
     await handleFrame({ ...frame, progress: offset / document.byteCount });
     if (isLast) return;
   }

@@ -7,9 +7,18 @@ const REMINDER_DELAY_DAYS = 7;
 
 export type BackupReminderReason = 'only-on-device' | 'key-replaced';
 
-export async function getBackupReminderReason(context: ServiceContext): Promise<BackupReminderReason | null> {
+export async function getBackupReminderReason(
+  context: ServiceContext,
+): Promise<BackupReminderReason | null> {
   const { lastBackupAt, recoveryKeyReplacedAt } = await getSettings(context);
-  if (lastBackupAt !== null && recoveryKeyReplacedAt !== null && lastBackupAt <= recoveryKeyReplacedAt) return 'key-replaced';
+  if (
+    lastBackupAt !== null &&
+    recoveryKeyReplacedAt !== null &&
+    lastBackupAt <= recoveryKeyReplacedAt
+  )
+    return 'key-replaced';
   const until = context.platform.clock.getTime() - REMINDER_DELAY_DAYS * MILLISECONDS_PER_DAY;
-  return (await hasUnsentItems(context.database.reader, { after: lastBackupAt ?? 0, until })) ? 'only-on-device' : null;
+  return (await hasUnsentItems(context.database.reader, { after: lastBackupAt ?? 0, until }))
+    ? 'only-on-device'
+    : null;
 }

@@ -15,8 +15,15 @@ export function recordBackgroundTime(context: ServiceContext): Promise<void> {
   return updateSettings(context, { lastBackgroundAt: context.platform.clock.getTime() });
 }
 
-export async function isLockedOnResume(context: ServiceContext, wasSystemPromptOpen: boolean): Promise<boolean> {
-  return isLockDue(await getSettings(context), context.platform.clock.getTime(), wasSystemPromptOpen);
+export async function isLockedOnResume(
+  context: ServiceContext,
+  wasSystemPromptOpen: boolean,
+): Promise<boolean> {
+  return isLockDue(
+    await getSettings(context),
+    context.platform.clock.getTime(),
+    wasSystemPromptOpen,
+  );
 }
 
 /** `passcode-removed` means that the lock is on but the device can no longer authenticate anyone. */

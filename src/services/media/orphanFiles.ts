@@ -49,7 +49,9 @@ export async function adoptFiles<Result>(
     });
   } catch (error) {
     // If a move back fails too, the mark makes the next launch delete the file.
-    await Promise.allSettled(moves.map((move) => platform.files.moveFile(move.path, move.temporaryPath)));
+    await Promise.allSettled(
+      moves.map((move) => platform.files.moveFile(move.path, move.temporaryPath)),
+    );
     throw error;
   }
 }

@@ -31,7 +31,9 @@ async function createThumbnail(context: ServiceContext, mediaId: string): Promis
 
 /** Returns at once. After a failure `thumbUri` stays null, and the next launch tries again. */
 export function queueThumbnail(context: ServiceContext, mediaId: string): void {
-  context.thumbnailMutex.runExclusive(() => createThumbnail(context, mediaId)).catch(() => undefined);
+  context.thumbnailMutex
+    .runExclusive(() => createThumbnail(context, mediaId))
+    .catch(() => undefined);
 }
 
 export async function createMissingThumbnails(context: ServiceContext): Promise<void> {

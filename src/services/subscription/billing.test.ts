@@ -27,7 +27,9 @@ it.each([
   const context = await createTestContext();
   context.platform.billing.setOutcome(outcome);
 
-  await expect(purchaseSubscription(context, MONTHLY_PRODUCT.productId)).rejects.toMatchObject({ code });
+  await expect(purchaseSubscription(context, MONTHLY_PRODUCT.productId)).rejects.toMatchObject({
+    code,
+  });
 
   expect((await getPlan(context)).isSubscribed).toBe(false);
 });

@@ -5,7 +5,10 @@ import type { ServiceContext } from '../context';
 import { updateSettings } from '../settings';
 
 /** Returns true when the cached answer grants the subscription now. */
-async function cacheEntitlement(context: ServiceContext, answer: StoreEntitlement): Promise<boolean> {
+async function cacheEntitlement(
+  context: ServiceContext,
+  answer: StoreEntitlement,
+): Promise<boolean> {
   const entitlement = { ...answer, checkedAt: context.platform.clock.getTime() };
   await updateSettings(context, { entitlement });
   return isEntitlementActive(entitlement, entitlement.checkedAt);
@@ -20,7 +23,10 @@ export async function refreshEntitlement(context: ServiceContext): Promise<void>
   }
 }
 
-export async function purchaseSubscription(context: ServiceContext, productId: string): Promise<boolean> {
+export async function purchaseSubscription(
+  context: ServiceContext,
+  productId: string,
+): Promise<boolean> {
   return cacheEntitlement(context, await context.platform.billing.purchase(productId));
 }
 

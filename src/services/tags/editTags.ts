@@ -1,7 +1,13 @@
 import type { Transaction } from '../../db/database';
 import { selectTags, updateTag } from '../../db/queries/tags';
 import { AppError } from '../../models/errors';
-import { createTagNameSchema, findTagById, findTagByName, type Tag, type TagKind } from '../../models/tags';
+import {
+  createTagNameSchema,
+  findTagById,
+  findTagByName,
+  type Tag,
+  type TagKind,
+} from '../../models/tags';
 import { parseInput } from '../../models/validation';
 import type { ServiceContext } from '../context';
 
@@ -19,7 +25,12 @@ function editTag(
   });
 }
 
-export function renameTag(context: ServiceContext, kind: TagKind, id: string, input: string): Promise<void> {
+export function renameTag(
+  context: ServiceContext,
+  kind: TagKind,
+  id: string,
+  input: string,
+): Promise<void> {
   return editTag(context, kind, id, async (transaction, tag, tags) => {
     const name = parseInput(createTagNameSchema(kind), input);
     const sameNameTag = findTagByName(tags, name);
@@ -32,15 +43,31 @@ export function renameTag(context: ServiceContext, kind: TagKind, id: string, in
   });
 }
 
-export function setTagArchived(context: ServiceContext, kind: TagKind, id: string, archived: boolean): Promise<void> {
-  return editTag(context, kind, id, (transaction, tag) => updateTag(transaction, kind, tag, { archived }));
+export function setTagArchived(
+  context: ServiceContext,
+  kind: TagKind,
+  id: string,
+  archived: boolean,
+): Promise<void> {
+  return editTag(context, kind, id, (transaction, tag) =>
+    updateTag(transaction, kind, tag, { archived }),
+  );
 }
 
 /** Moves a tag to the position that `targetId` has now. */
-export function moveTag(context: ServiceContext, kind: TagKind, id: string, targetId: string): Promise<void> {
+export function moveTag(
+  context: ServiceContext,
+  kind: TagKind,
+  id: string,
+  targetId: string,
+): Promise<void> {
   return editTag(context, kind, id, async (transaction, movedTag, tags) => {
     const orderedTags = tags.filter((tag) => tag !== movedTag);
-    orderedTags.splice(tags.findIndex((tag) => tag.ids.includes(targetId)), 0, movedTag);
+    orderedTags.splice(
+      tags.findIndex((tag) => tag.ids.includes(targetId)),
+      0,
+      movedTag,
+    );
     for (const [sortOrder, tag] of orderedTags.entries()) {
       if (tag.sortOrder !== sortOrder) await updateTag(transaction, kind, tag, { sortOrder });
     }

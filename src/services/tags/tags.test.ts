@@ -49,7 +49,9 @@ it.each([
 it('refuses to rename a tag to the name of another', async () => {
   const context = await createTestContext();
 
-  await expect(renameTag(context, 'location', LEFT_FOREARM_ID, 'SCALP')).rejects.toMatchObject({ code: 'duplicate-name' });
+  await expect(renameTag(context, 'location', LEFT_FOREARM_ID, 'SCALP')).rejects.toMatchObject({
+    code: 'duplicate-name',
+  });
 });
 
 it('renames rows with one normalized name as one tag', async () => {

@@ -27,7 +27,11 @@ export async function listPatientTags(
 }
 
 /** Returns the id of the tag with this name, after adding or unarchiving it when necessary. */
-export async function addTag(context: ServiceContext, kind: TagKind, input: string): Promise<string> {
+export async function addTag(
+  context: ServiceContext,
+  kind: TagKind,
+  input: string,
+): Promise<string> {
   const name = parseInput(createTagNameSchema(kind), input);
   return context.database.runTransaction(async (transaction) => {
     const tags = await selectTags(transaction, kind);

@@ -47,7 +47,10 @@ export function emptyTrash(context: ServiceContext, onProgress?: ProgressListene
 }
 
 export function purgeExpiredRecords(context: ServiceContext): Promise<void> {
-  return purgeScope(context, createExpiryScope(getRetentionCutoff(context.platform.clock.getTime())));
+  return purgeScope(
+    context,
+    createExpiryScope(getRetentionCutoff(context.platform.clock.getTime())),
+  );
 }
 
 /** Completes the purges that a pull or a backup brought from another device. */

@@ -121,7 +121,12 @@ it('lists a patient as one entry, apart from a photo that was trashed earlier', 
 
   expect(await listTrashEntries(context, 10)).toMatchObject([
     { type: 'patient', patientName: 'Chiara Bellini', itemCount: 2 },
-    { type: 'mediaItem', id: earlierPhoto.id, date: '2027-01-11', item: { thumbUri: earlierPhoto.thumbUri } },
+    {
+      type: 'mediaItem',
+      id: earlierPhoto.id,
+      date: '2027-01-11',
+      item: { thumbUri: earlierPhoto.thumbUri },
+    },
   ]);
 });
 
