@@ -4,7 +4,7 @@ import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
 import type { Transaction } from './database';
 import { ENTITY_TABLES, type EntityTable, type EntityType } from './entities';
-import { outbox, tombstones } from './schema/sync';
+import { deferredRecords, outbox, tombstones } from './schema/sync';
 
 type StampColumn = 'updatedAt' | 'changeId';
 
@@ -85,6 +85,11 @@ export async function purgeRecords(
     select ${table.id}, ${getNextUpdatedAt(transaction, table)}, ${transaction.changeId},
       ${table.deletionVersion}
     from ${table} where ${condition}`);
+  // A deferred version holds the same data. Only a restore that it carries outranks the purge.
+  await transaction.run(sql`
+    delete from ${deferredRecords} where exists (select 1 from ${table}
+      where ${table.id} = ${deferredRecords.id}
+        and ${table.deletionVersion} >= ${deferredRecords.deletionVersion} and ${condition})`);
   const rows = await transaction.delete(table).where(condition).returning({ id: table.id });
   return rows.map((row) => row.id);
 }

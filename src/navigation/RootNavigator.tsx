@@ -24,10 +24,22 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncSettingsScreen } from '../screens/sync/SyncSettingsScreen';
 import { TagSettingsScreen } from '../screens/tagSettings/TagSettingsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
+import { useIsPresenting } from '../stores/presentationStore';
 import { useIsDark } from '../theme/ThemeProvider';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+/** A component of its own, so that a presentation's start does not render the navigator again. */
+function OwnerNotices(): ReactElement | null {
+  if (useIsPresenting()) return null;
+  return (
+    <>
+      <UnsavedShotsNotice />
+      <PaywallSheet />
+    </>
+  );
+}
 
 /** No route is a native modal, because on iOS one would cover the app's sheets and the lock. */
 export function RootNavigator(): ReactElement {
@@ -63,8 +75,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Presentation" component={PresentationScreen} />
           </Stack.Group>
         </Stack.Navigator>
-        <UnsavedShotsNotice />
-        <PaywallSheet />
+        <OwnerNotices />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { dismissDialogs, useDialogStore } from '../../stores/dialogStore';
+import { useIsPresenting } from '../../stores/presentationStore';
 import { dismissToast } from '../../stores/toastStore';
 import { Dialog } from './Dialog';
 import { OverlayLayer } from './OverlayLayer';
@@ -18,6 +19,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [store] = useState(createPortalStore);
   const entries = useStore(store, (state) => state.entries);
   const dialogRequest = useDialogStore((state) => state.requests[0]);
+  const isPresenting = useIsPresenting();
   const isCovered = entries.size > 0;
 
   useEffect(
@@ -41,7 +43,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           <Toast isAtTop={isCovered} />
         </View>
       </LayoutAnimationConfig>
-      {dialogRequest && <Dialog request={dialogRequest} />}
+      {dialogRequest && !isPresenting && <Dialog request={dialogRequest} />}
     </PortalContext>
   );
 }

@@ -3,6 +3,7 @@ import { isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { TrashableType, TrashTarget } from '../../models/trash';
 import { isInList, isPurged } from '../conditions';
 import type { Transaction } from '../database';
+import { ENTITY_TABLES } from '../entities';
 import { purgeRecords } from '../records';
 import {
   annotations,
@@ -77,13 +78,30 @@ export async function purgeTrashedRecords(
   return mediaIds.length + visitIds.length + patientIds.length;
 }
 
+export const DEPENDENT_TYPES = ['annotation', 'comparison', 'consent'] as const;
+
+const HAS_PURGED_PARENT = {
+  annotation: isPurged(annotations.mediaId),
+  comparison: sql`(${isPurged(comparisons.mediaAId)} or ${isPurged(comparisons.mediaBId)})`,
+  consent: isPurged(consents.patientId),
+};
+
+/** Returns true when one of `ids` depends on a purged record. */
+export async function hasOrphanedDependents(
+  transaction: Transaction,
+  ids: string[],
+): Promise<boolean> {
+  if (ids.length === 0) return false;
+  const selects = DEPENDENT_TYPES.map((type) => {
+    const table = ENTITY_TABLES[type];
+    return sql`select 1 from ${table} where ${isInList(table.id, ids)} and ${HAS_PURGED_PARENT[type]}`;
+  });
+  const rows = await transaction.values(sql`${sql.join(selects, sql` union all `)} limit 1`);
+  return rows.length > 0;
+}
+
 /** Purges dependents of records that another device purged without having seen them. */
 export async function purgeOrphanedDependents(transaction: Transaction): Promise<void> {
-  await purgeRecords(transaction, 'annotation', isPurged(annotations.mediaId));
-  await purgeRecords(
-    transaction,
-    'comparison',
-    sql`${isPurged(comparisons.mediaAId)} or ${isPurged(comparisons.mediaBId)}`,
-  );
-  await purgeRecords(transaction, 'consent', isPurged(consents.patientId));
+  for (const type of DEPENDENT_TYPES)
+    await purgeRecords(transaction, type, HAS_PURGED_PARENT[type]);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestContext, relaunchApp, type TestContext } from '../../../test/createTestContext';
 import { createTestPatient, createTestPhoto } from '../../../test/factories';
+import { findFilesContaining } from '../../../test/libraryChecks';
 import { readAllRecords } from '../../../test/sync/readAllRecords';
 import { MILLISECONDS_PER_DAY } from '../../models/dates';
 import { emptyTrash } from '../../services/trash/purge';
@@ -177,4 +178,17 @@ it('queues merged records in the outbox on request', async () => {
   expect(await target.database.reader.select().from(outbox)).toMatchObject([
     { recordId: id, entityType: 'patient' },
   ]);
+});
+
+it('leaves no deferred version of a patient who is purged', async () => {
+  const context = await createTestContext();
+  const id = await createTestPatient(context, 'Hana Sato');
+  await mergeInto(context, [
+    createNewerRecord(await readRecord(context, id), {}, { formatVersion: 2 }),
+  ]);
+
+  await moveToTrash(context, [{ type: 'patient', id }]);
+  await emptyTrash(context);
+
+  expect(findFilesContaining(context, 'Hana Sato')).toEqual([]);
 });

@@ -13,12 +13,10 @@ import {
 import { mediaItems } from '../schema/library';
 import { deferredRecords, outbox, uploadJobs } from '../schema/sync';
 import { markMediaFilesPurged } from './orphanFiles';
+import { DEPENDENT_TYPES, hasOrphanedDependents } from './purge';
 import { selectRecords } from './recordReads';
 import { upsertRecords, type RecordWrite } from './recordWrites';
 import { refreshSyncStates } from './syncStates';
-
-/** The records after whose arrival `completeRemotePurges` may have work to do. */
-const CLEANUP_SOURCES: RecordSource[] = ['tombstone', 'annotation', 'comparison', 'consent'];
 
 interface StoredVersion extends RecordVersion {
   source: RecordSource;
@@ -170,9 +168,13 @@ export async function mergeRecords(
   }
   if (writesBySource.has('mediaItem') && !queuesInOutbox)
     await refreshSyncStates(transaction, outrankedIds);
+  const dependentIds = DEPENDENT_TYPES.flatMap((type) => writesBySource.get(type) ?? []).map(
+    ({ record }) => record.id,
+  );
   return {
     mergedCount,
-    needsCleanup: CLEANUP_SOURCES.some((source) => writesBySource.has(source)),
+    needsCleanup:
+      writesBySource.has('tombstone') || (await hasOrphanedDependents(transaction, dependentIds)),
   };
 }
 

@@ -2,13 +2,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Queryable } from '../database';
 import { ENTITY_TABLES } from '../entities';
-import {
-  encodePayload,
-  RECORD_SOURCES,
-  SOURCE_TABLES,
-  type PlainRecord,
-  type RecordSource,
-} from '../recordCodec';
+import { encodePayload, SOURCE_TABLES, type PlainRecord, type RecordSource } from '../recordCodec';
 import { ENTITY_FORMATS } from '../recordFields';
 import { deferredRecords } from '../schema/sync';
 
@@ -21,21 +15,6 @@ type RecordRow = [
   changeId: string,
   ...payloadValues: unknown[],
 ];
-
-/** Where a walk over all records continues. */
-export interface RecordCursor {
-  sourceIndex: number;
-  afterId: string;
-}
-
-interface RecordPage {
-  /** May be empty, also before the last page. */
-  records: PlainRecord[];
-  /** Null after the last page. */
-  nextCursor: RecordCursor | null;
-}
-
-export const FIRST_RECORD_CURSOR: RecordCursor = { sourceIndex: 0, afterId: '' };
 
 function getPayloadColumns(source: RecordSource): SQLWrapper[] {
   if (source === 'tombstone') return [];
@@ -79,24 +58,16 @@ export async function selectRecords(
   }));
 }
 
-/** Pages through every row and tombstone. A row that is purged meanwhile comes as a tombstone. */
-export async function readRecordPage(
+/** Returns the records of `source` that follow `afterId`. An empty page is the last. */
+export function readRecordPage(
   queryable: Queryable,
-  { sourceIndex, afterId }: RecordCursor,
-): Promise<RecordPage> {
-  const source = RECORD_SOURCES[sourceIndex];
-  if (!source) return { records: [], nextCursor: null };
+  source: RecordSource,
+  afterId = '',
+): Promise<PlainRecord[]> {
   const table = SOURCE_TABLES[source];
-  const records = await selectRecords(
+  return selectRecords(
     queryable,
     source,
     sql`from ${table} where ${table.id} > ${afterId} order by ${table.id} limit ${PAGE_RECORD_COUNT}`,
   );
-  const lastRecord = records[PAGE_RECORD_COUNT - 1];
-  return {
-    records,
-    nextCursor: lastRecord
-      ? { sourceIndex, afterId: lastRecord.id }
-      : { sourceIndex: sourceIndex + 1, afterId: '' },
-  };
 }

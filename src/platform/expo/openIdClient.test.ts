@@ -48,6 +48,14 @@ it('exchanges the code with its PKCE verifier', async () => {
   );
 });
 
+it('asks for the email address that names the account in Settings', async () => {
+  await signIn();
+
+  expect(AuthRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ scopes: ['openid', 'email'] }),
+  );
+});
+
 it('returns an ID token with the nonce of the request', async () => {
   const idToken = createIdToken({ nonce: 'nonce' });
 

@@ -32,7 +32,7 @@ export function createOpenIdClient(
       const request = new AuthRequest({
         clientId,
         redirectUri,
-        scopes: ['openid'],
+        scopes: ['openid', 'email'],
         usePKCE: true,
         extraParams: { nonce },
       });

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
@@ -22,11 +22,14 @@ function CaptureContent({
   const timeline = useTimeline(patientId);
   const repeatPlan = useRepeatPlan(patientId, repeatVisitId);
 
-  // A failed refresh keeps its data, so it does not interrupt a recording.
-  if (patient.data && timeline.data && repeatPlan.data !== undefined) {
+  // Neither a deletion on another device nor a failed refresh may unmount a running recording.
+  const [lastPatient, setLastPatient] = useState(patient.data);
+  if (patient.data && patient.data !== lastPatient) setLastPatient(patient.data);
+
+  if (lastPatient && timeline.data && repeatPlan.data !== undefined) {
     return (
       <CaptureWorkspace
-        patient={patient.data}
+        patient={lastPatient}
         timeline={timeline.data}
         visitId={visitId}
         repeatPlan={repeatPlan.data}

@@ -58,7 +58,9 @@ export function CaptureWorkspace({
   const isFocused = useIsFocused();
   const { isLandscape, isSplit } = useLayout();
   const today = useToday();
-  const visitDate = timeline.find((visit) => visit.id === visitId)?.date ?? today;
+  // Once the chosen visit is deleted, shots go to today's visit, as the header then says.
+  const chosenVisit = timeline.find((visit) => visit.id === visitId);
+  const visitDate = chosenVisit?.date ?? today;
   const olderVisitDate = visitDate === today ? null : visitDate;
   const photos = useMemo(() => listComparablePhotos(timeline), [timeline]);
   const earlierPhotos = useMemo(
@@ -85,7 +87,7 @@ export function CaptureWorkspace({
   const exits = useCaptureExits(patient.id, camera, session);
   const shutter = useShutter({
     patientId: patient.id,
-    visitId: visitId ?? null,
+    visitId: chosenVisit?.id ?? null,
     kind,
     camera,
     session,

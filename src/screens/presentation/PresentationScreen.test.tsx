@@ -4,6 +4,7 @@ import { createTestPhotos } from '../../../test/factories';
 import { navigateTo } from '../../../test/navigateTo';
 import { renderApp, reportLayouts } from '../../../test/renderApp';
 import { getSettings } from '../../services/settings';
+import { showAlert } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 
 async function presentPhotos() {
@@ -59,4 +60,14 @@ it('shows no toast', async () => {
   act(() => showToast({ message: 'Hana Sato moved to Trash' }));
 
   expect(screen.queryByText(/Hana Sato/)).toBeNull();
+});
+
+it('holds a dialog back until the presentation has ended', async () => {
+  await presentPhotos();
+
+  act(() => void showAlert({ title: 'Skipped: Hana Sato.jpg' }));
+
+  expect(screen.queryByText(/Hana Sato/)).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'End presentation' }));
+  expect(await screen.findByText(/Hana Sato/)).toBeOnTheScreen();
 });

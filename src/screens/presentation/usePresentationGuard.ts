@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { endPresentation, startPresentation } from '../../services/comparisons/presentation';
-import { closePaywall } from '../../stores/paywallStore';
+import { usePresentationStore } from '../../stores/presentationStore';
 import { dismissToast, useToastStore } from '../../stores/toastStore';
 
 interface PresentationGuard {
@@ -28,9 +28,13 @@ export function usePresentationGuard(): PresentationGuard {
 
   useEffect(() => start(), [start]);
 
+  useEffect(() => {
+    usePresentationStore.setState({ isPresenting: true });
+    return () => usePresentationStore.setState({ isPresenting: false });
+  }, []);
+
   // A toast can name another record, and its action can open one.
   useEffect(() => {
-    closePaywall();
     dismissToast();
     return useToastStore.subscribe(({ toast }) => toast && dismissToast());
   }, []);

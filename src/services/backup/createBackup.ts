@@ -1,16 +1,12 @@
-import { selectMediaItems } from '../../db/queries/mediaItems';
-import {
-  FIRST_RECORD_CURSOR,
-  readRecordPage,
-  type RecordCursor,
-} from '../../db/queries/recordReads';
+import { selectMediaItem, selectMediaItems } from '../../db/queries/mediaItems';
+import { readRecordPage } from '../../db/queries/recordReads';
 import { readLibraryTotals } from '../../db/queries/totals';
-import type { PlainRecord } from '../../db/recordCodec';
+import { RECORD_SOURCES, type PlainRecord, type RecordSource } from '../../db/recordCodec';
 import { createCaptureTime, formatCaptureTime } from '../../models/dates';
-import { AppError, hasErrorCode, throwIfCancelled } from '../../models/errors';
+import { AppError, throwIfCancelled } from '../../models/errors';
 import type { MediaItem } from '../../models/records';
 import type { ServiceContext } from '../context';
-import { ensureOriginals } from '../media/ensureOriginals';
+import { downloadOriginals } from '../media/ensureOriginals';
 import { updateSettings } from '../settings';
 import { CHUNK_BYTE_COUNT, type FileEntry } from './backupFormat';
 import { startBackupFile, type FrameWriter } from './frameWriter';
@@ -18,6 +14,12 @@ import { startBackupFile, type FrameWriter } from './frameWriter';
 /** A batch is restored in one transaction. These bound its memory and the work that a crash repeats. */
 const MAX_BATCH_PAYLOAD_LENGTH = 1_000_000;
 const MAX_BATCH_FILE_BYTE_COUNT = 64_000_000;
+
+/**
+ * The library stays in use during a backup, so an item can move to a tag, patient or visit that was
+ * added after its table was read. These tables are read again at the end; a restore merges both.
+ */
+const PARENT_SOURCES: RecordSource[] = ['location', 'procedure', 'patient', 'visit'];
 
 interface BackupOptions {
   signal?: AbortSignal;
@@ -27,26 +29,28 @@ interface BackupOptions {
 
 interface BackupResult {
   itemCount: number;
-  /** Items whose original is only in the cloud copy, which could not be reached. */
+  /** Items whose original is not on this device and could not be downloaded. */
   missingOriginalCount: number;
 }
 
 interface BackupRun extends BackupResult {
   context: ServiceContext;
+  signal: AbortSignal | undefined;
   writeFrame: FrameWriter;
   /** Called for each chunk of an original. */
   countBytes: (byteCount: number) => void;
 }
 
+/** Returns false when there is no file, which must not keep the other items from a backup. */
 async function writeFile(
   run: BackupRun,
   item: MediaItem,
   part: FileEntry['part'],
-  path: string,
-): Promise<void> {
+): Promise<boolean> {
+  const path = part === 'original' ? item.fileUri : item.thumbUri;
   const { files } = run.context.platform;
-  const byteCount = await files.getByteCount(path);
-  if (byteCount === null) throw new AppError('storage-failure', `File ${path} does not exist`);
+  const byteCount = path && (await files.getByteCount(path));
+  if (!path || !byteCount) return false;
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
     const bytes = await files.readBytes(path, { offset, length: CHUNK_BYTE_COUNT });
     await run.writeFrame(
@@ -55,23 +59,28 @@ async function writeFile(
     );
     if (part === 'original') run.countBytes(bytes.length);
   }
+  return true;
+}
+
+async function writeItemFiles(run: BackupRun, item: MediaItem): Promise<void> {
+  const hasOriginal = await writeFile(run, item, 'original');
+  // The item was purged since its page was read, and its tombstone follows.
+  if (!hasOriginal && !(await selectMediaItem(run.context.database.reader, item.id))) return;
+  await writeFile(run, item, 'thumbnail');
+  run.itemCount += 1;
+  if (!hasOriginal) run.missingOriginalCount += 1;
 }
 
 async function writePage(run: BackupRun, records: PlainRecord[]): Promise<void> {
   const ids = records.map((record) => record.id);
-  await ensureOriginals(run.context, ids).catch((error) => {
-    if (!hasErrorCode(error, 'not-downloaded')) throw error;
-  });
+  await downloadOriginals(run.context, ids, run.signal);
   const items = await selectMediaItems(run.context.database.reader, ids);
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  run.itemCount += items.length;
-  run.missingOriginalCount += items.filter((item) => item.fileUri === null).length;
 
   let batch = { records: [] as PlainRecord[], payloadLength: 0, fileByteCount: 0 };
   for (const record of records) {
     const item = itemsById.get(record.id);
-    if (item?.fileUri) await writeFile(run, item, 'original', item.fileUri);
-    if (item?.thumbUri) await writeFile(run, item, 'thumbnail', item.thumbUri);
+    if (item) await writeItemFiles(run, item);
     batch.records.push(record);
     batch.payloadLength += record.payload.length;
     batch.fileByteCount += item?.byteCount ?? 0;
@@ -85,16 +94,25 @@ async function writePage(run: BackupRun, records: PlainRecord[]): Promise<void> 
   }
 }
 
+async function writeSource(run: BackupRun, source: RecordSource): Promise<void> {
+  const { reader } = run.context.database;
+  let records = await readRecordPage(reader, source);
+  while (records.length > 0) {
+    await writePage(run, records);
+    records = await readRecordPage(reader, source, records.at(-1)?.id);
+  }
+}
+
 async function writeLibrary(
   context: ServiceContext,
   writeFrame: FrameWriter,
   { signal, onProgress }: BackupOptions,
 ): Promise<BackupResult> {
-  const { reader } = context.database;
-  const { storedByteCount } = await readLibraryTotals(reader);
+  const { storedByteCount } = await readLibraryTotals(context.database.reader);
   let writtenByteCount = 0;
   const run: BackupRun = {
     context,
+    signal,
     itemCount: 0,
     missingOriginalCount: 0,
     writeFrame(entry, bytes) {
@@ -106,11 +124,7 @@ async function writeLibrary(
       onProgress?.(Math.min(writtenByteCount / storedByteCount, 1));
     },
   };
-  for (let cursor: RecordCursor | null = FIRST_RECORD_CURSOR; cursor;) {
-    const page = await readRecordPage(reader, cursor);
-    await writePage(run, page.records);
-    cursor = page.nextCursor;
-  }
+  for (const source of [...RECORD_SOURCES, ...PARENT_SOURCES]) await writeSource(run, source);
   return { itemCount: run.itemCount, missingOriginalCount: run.missingOriginalCount };
 }
 

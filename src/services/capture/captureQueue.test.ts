@@ -14,8 +14,11 @@ import { createCaptureTime, getLocalDate, MILLISECONDS_PER_DAY } from '../../mod
 import { getTemporaryPath } from '../../models/filePaths';
 import { FREE_ITEM_CAP } from '../../models/subscription';
 import { getMediaItem } from '../media/getMediaItem';
+import { getPatient } from '../patients/patients';
 import { getPlan } from '../subscription/plan';
-import { getTimeline } from '../visits/visits';
+import { emptyTrash } from '../trash/purge';
+import { moveToTrash } from '../trash/trash';
+import { createVisit, getTimeline } from '../visits/visits';
 import { createCaptureQueue, type CaptureQueue } from './captureQueue';
 
 type NewShot = Pick<Shot, 'file' | 'details' | 'viewKey'>;
@@ -171,4 +174,30 @@ it('deletes the file of a discarded shot', async () => {
 
   expect(listShots(queue)).toEqual([]);
   expect(context.platform.files.listPaths()).toEqual([]);
+});
+
+it('keeps a shot whose patient is purged before it is saved', async () => {
+  const { context, patientId, createShot, queue } = await setUpQueue();
+  const shot = await createShot();
+  await moveToTrash(context, [{ type: 'patient', id: patientId }]);
+  await emptyTrash(context);
+
+  await queue.addShot(shot);
+
+  expect(await getPatient(context, patientId)).toMatchObject({ isRecovered: true });
+  expect(await getTimeline(context, patientId)).toMatchObject([{ items: [{ kind: 'photo' }] }]);
+});
+
+it('keeps a shot whose visit is purged before it is saved', async () => {
+  const { context, patientId, createShot, queue } = await setUpQueue();
+  const visitId = await createVisit(context, patientId, { date: '2026-01-05' });
+  const shot = await createShot();
+  await moveToTrash(context, [{ type: 'visit', id: visitId }]);
+  await emptyTrash(context);
+
+  await queue.addShot({ ...shot, details: { ...shot.details, visitId } });
+
+  expect(await getTimeline(context, patientId)).toMatchObject([
+    { isRecovered: true, items: [{ kind: 'photo' }] },
+  ]);
 });

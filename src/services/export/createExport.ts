@@ -95,8 +95,7 @@ export async function createExport(
 ): Promise<ExportFile> {
   const { subject, options } = request;
   // A photo without its original would be drawn from its thumbnail.
-  await ensureOriginals(context, getMediaIds(subject));
-  throwIfCancelled(task.signal);
+  await ensureOriginals(context, getMediaIds(subject), task.signal);
   const plan = await getPermittedPlan(context, request);
   if (plan.kind === 'video') return copyVideo(context, plan.video, task);
 

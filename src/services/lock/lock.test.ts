@@ -45,3 +45,11 @@ it('locks a launch that interrupts a presentation, until it is unlocked', async 
 
   expect(await isLockedAtLaunch(context)).toBe(false);
 });
+
+it('unlocks after an interrupted presentation although nothing can be written', async () => {
+  const context = await createTestContext();
+  await updateSettings(context, { isPresenting: true });
+  await context.database.executeScript('pragma query_only = on');
+
+  expect(await unlockApp(context)).toBe('success');
+});

@@ -33,7 +33,8 @@ export async function unlockApp(context: ServiceContext): Promise<UnlockResult> 
   const result = await context.platform.authentication.authenticateUser('Unlock Sameframe');
   if (result === 'cancelled' || result === 'failed') return result;
   const { lockEnabled, isPresenting } = await getSettings(context);
-  if (isPresenting) await updateSettings(context, { isPresenting: false });
+  // A flag that stays set costs one more authentication; a full disk must not lock the owner out.
+  if (isPresenting) await updateSettings(context, { isPresenting: false }).catch(() => undefined);
   return result === 'unavailable' && lockEnabled ? 'passcode-removed' : 'success';
 }
 

@@ -1,17 +1,37 @@
 import { selectIdsWithoutOriginal } from '../../db/queries/transfers';
-import { AppError } from '../../models/errors';
+import { AppError, throwIfCancelled } from '../../models/errors';
 import type { ServiceContext } from '../context';
 
-/** Downloads the originals that are not on this device. Rejects with `not-downloaded` if it cannot. */
-export async function ensureOriginals(context: ServiceContext, mediaIds: string[]): Promise<void> {
+/**
+ * Downloads the originals that are not on this device, and returns the ids of those that it could
+ * not get. Aborting `signal` rejects with `cancelled` without waiting for the network.
+ */
+export async function downloadOriginals(
+  context: ServiceContext,
+  mediaIds: string[],
+  signal?: AbortSignal,
+): Promise<string[]> {
   const { reader } = context.database;
   const missingIds = await selectIdsWithoutOriginal(reader, mediaIds);
-  if (missingIds.length === 0) return;
+  throwIfCancelled(signal);
+  if (missingIds.length === 0) return [];
 
   const request = context.sync.requestOriginals(missingIds);
-  await request.completion;
+  await new Promise<void>((resolve) => {
+    signal?.addEventListener('abort', () => resolve());
+    void request.completion.then(resolve);
+  });
   request.release();
+  throwIfCancelled(signal);
+  return selectIdsWithoutOriginal(reader, missingIds);
+}
 
-  const [missingId] = await selectIdsWithoutOriginal(reader, missingIds);
+/** Like `downloadOriginals`, but rejects with `not-downloaded` unless it gets them all. */
+export async function ensureOriginals(
+  context: ServiceContext,
+  mediaIds: string[],
+  signal?: AbortSignal,
+): Promise<void> {
+  const [missingId] = await downloadOriginals(context, mediaIds, signal);
   if (missingId) throw new AppError('not-downloaded', `Media item ${missingId} has no file`);
 }

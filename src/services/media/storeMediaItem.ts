@@ -12,7 +12,7 @@ import type { Size } from '../../models/geometry';
 import type { MediaItem } from '../../models/records';
 import type { ServiceContext } from '../context';
 import { assertCapacity } from '../subscription/plan';
-import { assertTagExists, resolveVisitId, type VisitChoice } from './assignment';
+import { assertTagExists, resolveNewItemVisitId, type VisitChoice } from './assignment';
 import { computeFingerprint, type FileFingerprint } from './contentHash';
 import { adoptFile } from './orphanFiles';
 import { queueThumbnail } from './thumbnails';
@@ -61,7 +61,12 @@ export async function storeMediaItem(
     if (!isExemptFromCap) await assertCapacity(transaction, 1);
     await assertTagExists(transaction, 'location', fields.locationId);
     await assertTagExists(transaction, 'procedure', fields.procedureId);
-    const resolvedVisitId = await resolveVisitId(context, transaction, fields.patientId, visit);
+    const resolvedVisitId = await resolveNewItemVisitId(
+      context,
+      transaction,
+      fields.patientId,
+      visit,
+    );
     await insertRecord(transaction, 'mediaItem', {
       ...fields,
       ...fileFields,

@@ -128,6 +128,7 @@ export async function exportPatientRecord(
   await ensureOriginals(
     context,
     items.map((item) => item.id),
+    task.signal,
   );
   // Read again, for the paths of the originals that were just downloaded.
   const record = await getPatientRecord(context, patientId);
