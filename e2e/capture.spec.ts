@@ -37,17 +37,20 @@ async function chooseFirstReference(page: Page): Promise<void> {
     .click();
 }
 
-/** Returns the mean colour difference on a grid of points that avoids the floating controls. */
+/**
+ * Returns the mean colour difference on a grid of points that avoids the floating controls. The
+ * fake camera brightens its feed, so a difference that all points share is left out.
+ */
 function measureDifference(left: Pixels, right: Pixels, { isMirrored = false } = {}): number {
   const getGreen = (pixels: Pixels, x: number, y: number) =>
     pixels.getColor(Math.floor(x * pixels.width), Math.floor(y * pixels.height))[1];
   const fractions = Array.from({ length: 40 }, (_, index) => 0.2 + index * 0.015);
   const differences = fractions.flatMap((x) =>
-    fractions.map((y) =>
-      Math.abs(getGreen(left, x, y) - getGreen(right, isMirrored ? 1 - x : x, y)),
-    ),
+    fractions.map((y) => getGreen(left, x, y) - getGreen(right, isMirrored ? 1 - x : x, y)),
   );
-  return differences.reduce((sum, difference) => sum + difference) / differences.length;
+  const getMean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
+  const sharedDifference = getMean(differences);
+  return getMean(differences.map((difference) => Math.abs(difference - sharedDifference)));
 }
 
 function expectSameHandedness(actual: Pixels, expected: Pixels): void {

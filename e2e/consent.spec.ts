@@ -42,6 +42,7 @@ test('a withdrawn consent stays in the history', async ({ page, dev }) => {
 
   await page.getByRole('button', { name: 'Withdraw consent' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(page.getByText('Consent was withdrawn')).toBeVisible();
   await page.getByRole('button', { name: /^Care only/ }).click();
 
   await expect(page.getByRole('dialog').getByText('Withdrawn')).toBeVisible();

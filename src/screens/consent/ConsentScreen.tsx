@@ -32,7 +32,8 @@ const SCOPE_SUMMARIES = {
 const SCOPE_ICONS = { care: 'consent', teaching: 'teaching', publication: 'publication' } as const;
 
 function ConsentHistory({ history }: { history: Consent[] }): ReactElement {
-  const [openConsent, setOpenConsent] = useState<Consent | null>(null);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const openConsent = history.find((consent) => consent.id === openId);
   const withdraw = useAction('Could not withdraw the consent', withdrawConsent);
   const currentConsent = findCurrentConsent(history);
 
@@ -76,7 +77,7 @@ function ConsentHistory({ history }: { history: Consent[] }): ReactElement {
             subtitle={`${formatDate(consent.date)} · ${consent.signerName} (${consent.relationship})`}
             accessory="none"
             trailing={renderStatus(consent)}
-            onPress={() => setOpenConsent(consent)}
+            onPress={() => setOpenId(consent.id)}
           />
         ))}
       </ListGroup>
@@ -89,9 +90,7 @@ function ConsentHistory({ history }: { history: Consent[] }): ReactElement {
           />
         </ListGroup>
       )}
-      {openConsent && (
-        <ConsentDetailSheet consent={openConsent} onClose={() => setOpenConsent(null)} />
-      )}
+      {openConsent && <ConsentDetailSheet consent={openConsent} onClose={() => setOpenId(null)} />}
     </>
   );
 }
