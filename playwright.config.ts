@@ -8,6 +8,12 @@ import { VIEWPORTS } from './e2e/support/viewports';
 
 const MINUTE = 60_000;
 
+/** The address bar's pages cost seconds in every new window. The list replaces Playwright's own. */
+const DISABLED_CHROMIUM_FEATURES = [
+  'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'AimEnabled', 'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PaintHolding', 'PreconnectToSearch',
+];
+
 const appServer = {
   command: [
     'npx expo export --platform web --output-dir dist/web dev',
@@ -57,6 +63,7 @@ export default defineConfig({
         ...CHROMIUM_ARGUMENTS,
         // Emulating a GPU costs more CPU time than drawing without one.
         '--disable-gpu',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         '--use-fake-device-for-media-stream=fps=5',
         `--use-file-for-fake-video-capture=${CAMERA_FEED_PATH}`,
       ],
