@@ -35,6 +35,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
+      // React Navigation types its hooks through an empty interface that extends the route list.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       // The compiler checks these four, and faster.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 
 import { mediaItems } from '../src/db/schema/library';
+import { TEMPORARY_DIRECTORY } from '../src/models/filePaths';
 import { computeFingerprint } from '../src/services/media/contentHash';
 import type { TestContext } from './createTestContext';
 
@@ -32,4 +33,8 @@ export function findFilesContaining(
     .filter(
       (path) => fs.statSync(path).isFile() && fs.readFileSync(path).includes(Buffer.from(content)),
     );
+}
+
+export function listTemporaryPaths({ platform }: TestContext): string[] {
+  return platform.files.listPaths().filter((path) => path.startsWith(TEMPORARY_DIRECTORY));
 }

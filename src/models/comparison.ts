@@ -23,6 +23,8 @@ export const MODE_NAMES: Record<ComparisonMode, string> = {
   slider: 'Slider',
 };
 
+export const MODE_OPTIONS = COMPARISON_MODES.map((value) => ({ value, label: MODE_NAMES[value] }));
+
 /** Two landmarks in each photo, in pixels of the stored files. */
 export type AlignPoints = Pair<[Point, Point]>;
 

@@ -52,3 +52,8 @@ export function formatByteCount(byteCount: number): string {
   if (byteCount >= 1e6) return `${(byteCount / 1e6).toFixed(1)} MB`;
   return `${Math.ceil(byteCount / 1e3)} KB`;
 }
+
+/** Rounds down, so that 100% is never shown before the end. */
+export function formatPercent(progress: number): string {
+  return `${Math.min(Math.floor(progress * 100), 99)}%`;
+}

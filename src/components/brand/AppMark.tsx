@@ -6,26 +6,22 @@ import { GRADIENTS } from '../../theme/tokens';
 
 interface AppMarkProps {
   size: number;
-  /** `frames` omits the tile, and the frames fill `size`. */
-  variant?: 'tile' | 'frames';
-  color?: string;
 }
 
-export function AppMark({ size, variant = 'tile', color = 'white' }: AppMarkProps): ReactElement {
+export function AppMark({ size }: AppMarkProps): ReactElement {
   const gradientId = useId();
-  const hasTile = variant === 'tile';
 
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={hasTile ? '0 0 100 100' : '18 18 64 64'}>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={GRADIENTS.brand[0]} />
             <Stop offset="1" stopColor={GRADIENTS.brand[1]} />
           </LinearGradient>
         </Defs>
-        {hasTile && <Rect width={100} height={100} rx={23} fill={`url(#${gradientId})`} />}
-        <G fill="none" stroke={color} strokeWidth={6}>
+        <Rect width={100} height={100} rx={23} fill={`url(#${gradientId})`} />
+        <G fill="none" stroke="white" strokeWidth={6}>
           <Rect x={21} y={21} width={46} height={46} rx={12} strokeOpacity={0.5} />
           <Rect x={33} y={33} width={46} height={46} rx={12} />
         </G>

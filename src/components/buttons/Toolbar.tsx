@@ -14,12 +14,11 @@ import { Touchable, type ControlProps } from './Touchable';
 interface ToolbarProps {
   /** Read by screen readers. */
   label: string;
-  className?: string;
   children: ReactNode;
 }
 
 /** A floating capsule of `ToolbarItem`s. It scrolls sideways when they do not fit. */
-export function Toolbar({ label, className, children }: ToolbarProps): ReactElement {
+export function Toolbar({ label, children }: ToolbarProps): ReactElement {
   const isDark = useIsDark();
   return (
     <View
@@ -28,7 +27,6 @@ export function Toolbar({ label, className, children }: ToolbarProps): ReactElem
       className={clsx(
         'max-w-full shrink self-center rounded-full',
         isDark ? 'border border-glass-border bg-glass' : 'bg-card',
-        className,
       )}
       style={SHADOWS.floating}
     >

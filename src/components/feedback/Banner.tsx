@@ -26,7 +26,6 @@ interface BannerProps {
   icon?: IconName;
   action?: { label: string; onPress: PressHandler };
   onDismiss?: () => void;
-  className?: string;
 }
 
 /** An inline notice. Screen readers announce the `destructive` variant when it appears. */
@@ -37,13 +36,12 @@ export function Banner({
   icon = DEFAULT_ICONS[variant],
   action,
   onDismiss,
-  className,
 }: BannerProps): ReactElement {
   const { className: groundClassName, tone } = STATUS_APPEARANCES[variant];
   const isAlert = variant === 'destructive';
 
   return (
-    <View className={clsx('flex-row gap-2.5 rounded-card px-3.5 py-3', groundClassName, className)}>
+    <View className={clsx('flex-row gap-2.5 rounded-card px-3.5 py-3', groundClassName)}>
       <Icon name={icon} size={20} tone={tone} />
       <View className="flex-1">
         <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">

@@ -10,7 +10,6 @@ interface ErrorStateProps {
   /** Replaces the user message of `error`. */
   message?: string;
   onRetry: PressHandler;
-  className?: string;
 }
 
 export function ErrorState({
@@ -18,7 +17,6 @@ export function ErrorState({
   error,
   message = getUserMessage(error),
   onRetry,
-  className,
 }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
@@ -27,7 +25,6 @@ export function ErrorState({
       title={title}
       message={message}
       action={{ label: 'Try again', icon: 'retry', onPress: onRetry }}
-      className={className}
     />
   );
 }

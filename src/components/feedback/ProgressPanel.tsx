@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +12,6 @@ interface ProgressPanelProps {
   /** From 0 to 1. Without it the panel shows a spinner. */
   progress?: number;
   onCancel?: () => void;
-  className?: string;
 }
 
 export function ProgressPanel({
@@ -21,10 +19,9 @@ export function ProgressPanel({
   detail,
   progress,
   onCancel,
-  className,
 }: ProgressPanelProps): ReactElement {
   return (
-    <View className={clsx('items-center gap-4 rounded-card bg-card p-5', className)}>
+    <View className="items-center gap-4 rounded-card bg-card p-5">
       <View className="gap-1">
         <Text variant="headline" className="text-center">
           {title}

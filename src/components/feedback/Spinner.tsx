@@ -7,14 +7,9 @@ import { getToneColor, type Tone } from '../../theme/tones';
 interface SpinnerProps {
   label?: string;
   tone?: Tone;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({
-  label = 'Working',
-  tone = 'secondary',
-  size = 'small',
-}: SpinnerProps): ReactElement {
+export function Spinner({ label = 'Working', tone = 'secondary' }: SpinnerProps): ReactElement {
   const color = getToneColor(useThemeColors(), tone);
-  return <ActivityIndicator aria-label={label} color={color} size={size} />;
+  return <ActivityIndicator aria-label={label} color={color} />;
 }

@@ -15,8 +15,6 @@ interface PageProps {
   subtitle?: string;
   onBack?: PressHandler;
   actions?: ReactNode;
-  /** Stays visible below the content. */
-  footer?: ReactNode;
   /** Pass false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -28,7 +26,6 @@ export function Page({
   subtitle,
   onBack,
   actions,
-  footer,
   isScrollable = true,
   children,
 }: PageProps): ReactElement {
@@ -47,13 +44,11 @@ export function Page({
   );
 
   return (
-    <Screen edges={isScrollable && !footer ? ['top', 'left', 'right'] : undefined}>
+    <Screen edges={isScrollable ? ['top', 'left', 'right'] : undefined}>
       <ScreenHeader onBack={onBack} actions={actions} />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {isScrollable ? (
-          <FormScrollView
-            contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
-          >
+          <FormScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>
             <View className={`${COLUMN_CLASS_NAME} grow pb-8`}>
               {heading}
               <View className="grow gap-5">{children}</View>
@@ -65,7 +60,6 @@ export function Page({
             {children}
           </View>
         )}
-        {!!footer && <View className={`${COLUMN_CLASS_NAME} gap-2 py-3`}>{footer}</View>}
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -9,7 +9,6 @@ interface ScreenProps {
   ground?: 'page' | 'card';
   /** The edges to keep clear. Omit `bottom` for a list that scrolls under the home bar. */
   edges?: readonly Edge[];
-  className?: string;
   testID?: string;
   children: ReactNode;
 }
@@ -17,7 +16,6 @@ interface ScreenProps {
 export function Screen({
   ground = 'page',
   edges = ALL_EDGES,
-  className,
   testID,
   children,
 }: ScreenProps): ReactElement {
@@ -30,7 +28,7 @@ export function Screen({
   return (
     <View
       testID={testID}
-      className={clsx('flex-1', ground === 'page' ? 'bg-page' : 'bg-card', className)}
+      className={clsx('flex-1', ground === 'page' ? 'bg-page' : 'bg-card')}
       style={{
         paddingTop: getPadding('top'),
         paddingRight: getPadding('right'),

@@ -20,7 +20,6 @@ interface ScreenHeaderProps {
   /** The variant of the back button. */
   variant?: 'card' | 'glass';
   actions?: ReactNode;
-  className?: string;
 }
 
 export function ScreenHeader({
@@ -31,7 +30,6 @@ export function ScreenHeader({
   backIcon = 'back',
   variant = 'card',
   actions,
-  className,
 }: ScreenHeaderProps): ReactElement {
   const { isTablet } = useLayout();
   return (
@@ -39,7 +37,6 @@ export function ScreenHeader({
       className={clsx(
         'flex-row items-center gap-3',
         isTablet ? 'min-h-[72px] px-5 py-3' : 'min-h-[60px] px-4 py-2',
-        className,
       )}
     >
       {onBack && (

@@ -10,7 +10,6 @@ interface ListGroupProps {
   footer?: string;
   /** Where separators start. The default is `icon` below a row that has an `icon` prop. */
   separatorInset?: keyof typeof SEPARATOR_INSETS | number;
-  className?: string;
   children: ReactNode;
 }
 
@@ -25,12 +24,11 @@ export function ListGroup({
   header,
   footer,
   separatorInset,
-  className,
   children,
 }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children);
   return (
-    <View className={className}>
+    <View>
       {!!header && (
         <Text
           role="heading"

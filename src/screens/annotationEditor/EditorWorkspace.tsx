@@ -15,7 +15,7 @@ import type { MediaItem } from '../../models/records';
 import { confirmDiscardChanges } from '../../stores/dialogStore';
 import { playHaptic } from '../../theme/haptics';
 import { useLayout } from '../../theme/useLayout';
-import { DownloadStatus } from '../sync/DownloadStatus';
+import { DownloadStatus } from '../shared/DownloadStatus';
 import { EditorCanvas } from './EditorCanvas';
 import { EditorControls } from './EditorControls';
 import { EditorSheets } from './EditorSheets';

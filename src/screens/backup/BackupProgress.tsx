@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 
 import { ProgressPanel } from '../../components/feedback/ProgressPanel';
+import { useKeepScreenOn } from '../../hooks/useKeepScreenOn';
 import type { BackupJob } from '../../stores/backupStore';
 
 const STAGE_TEXTS = {
@@ -17,7 +17,7 @@ const STAGE_TEXTS = {
 };
 
 export function BackupProgress({ job }: { job: BackupJob }): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepScreenOn();
   return (
     <ProgressPanel {...STAGE_TEXTS[job.stage]} progress={job.progress} onCancel={job.cancel} />
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
+import { IntroHeader } from '../../components/layout/IntroHeader';
 import { Page } from '../../components/layout/Page';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
@@ -17,8 +18,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import type { DocumentReader } from '../../platform/types';
 import { openBackup } from '../../services/backup/restoreBackup';
 import { useBackupStore } from '../../stores/backupStore';
-import { IntroHeader } from '../recoveryKey/IntroHeader';
-import { SaveRecoveryKeyForm } from '../recoveryKey/SaveRecoveryKeyForm';
+import { SaveRecoveryKeyForm } from '../shared/recoveryKey/SaveRecoveryKeyForm';
 import { BackupProgress } from './BackupProgress';
 import { REMINDER_MESSAGES } from './BackupReminder';
 import { RestoreSheet } from './RestoreSheet';

@@ -10,7 +10,7 @@ import { getUserMessage, hasErrorCode } from '../../models/errors';
 import { formatByteCount } from '../../models/text';
 import type { DocumentReader } from '../../platform/types';
 import { useBackupStore } from '../../stores/backupStore';
-import { RecoveryKeyField } from '../recoveryKey/RecoveryKeyField';
+import { RecoveryKeyField } from '../shared/recoveryKey/RecoveryKeyField';
 import { BackupProgress } from './BackupProgress';
 
 interface RestoreSheetProps {

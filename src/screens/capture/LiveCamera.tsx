@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, type ReactElement } from 'react';
 
+import { useKeepScreenOn } from '../../hooks/useKeepScreenOn';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { CameraPreviewProps } from '../../platform/types';
 import { LevelLine } from './LevelLine';
@@ -15,7 +15,7 @@ export function LiveCamera({ onReadyChange, ...previewProps }: LiveCameraProps):
   const { camera } = usePlatform();
   const reportReady = useCallback(() => onReadyChange(true), [onReadyChange]);
   useEffect(() => () => onReadyChange(false), [onReadyChange]);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepScreenOn();
 
   return (
     <>

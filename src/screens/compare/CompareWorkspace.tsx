@@ -22,7 +22,7 @@ import { confirmAction, confirmDiscardChanges } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 import { useLayout } from '../../theme/useLayout';
 import { ExportSheet } from '../export/ExportSheet';
-import { DownloadStatus } from '../sync/DownloadStatus';
+import { DownloadStatus } from '../shared/DownloadStatus';
 import { AlignEditor } from './align/AlignEditor';
 import { CompareHeader } from './CompareHeader';
 import { CompareToolbar } from './CompareToolbar';

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { ProgressPanel } from '../../components/feedback/ProgressPanel';
 import type { FileExport } from '../../hooks/useExport';
+import { useKeepScreenOn } from '../../hooks/useKeepScreenOn';
 import { getUserMessage } from '../../models/errors';
 import type { Rectangle } from '../../models/geometry';
 
@@ -18,7 +18,7 @@ interface ExportFooterProps {
 
 /** The screen stays on, because the app lock would cancel a long export. */
 function ExportProgress(props: ComponentProps<typeof ProgressPanel>): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepScreenOn();
   return <ProgressPanel {...props} />;
 }
 

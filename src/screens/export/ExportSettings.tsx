@@ -5,10 +5,8 @@ import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/text/Text';
-import { COMPARISON_MODES, MODE_NAMES } from '../../models/comparison';
+import { MODE_OPTIONS } from '../../models/comparison';
 import { getAvailableFormats, type ExportOptions, type ExportSubject } from '../../models/export';
-
-const MODE_OPTIONS = COMPARISON_MODES.map((value) => ({ value, label: MODE_NAMES[value] }));
 
 const PURPOSE_OPTIONS = [
   { value: 'care', label: 'Care' },

@@ -6,11 +6,9 @@ import { Banner } from '../../components/feedback/Banner';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Text } from '../../components/text/Text';
-import { COMPARISON_MODES, MODE_NAMES, type ComparisonMode } from '../../models/comparison';
+import { MODE_OPTIONS, type ComparisonMode } from '../../models/comparison';
 import { useLayout } from '../../theme/useLayout';
 import type { PairStatus, ReviewedPair } from './useFollowUpReview';
-
-const MODE_OPTIONS = COMPARISON_MODES.map((value) => ({ value, label: MODE_NAMES[value] }));
 
 interface ReviewSummaryProps {
   pairs: ReviewedPair[];

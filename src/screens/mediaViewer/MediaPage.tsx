@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { useAnnotation } from '../../hooks/useAnnotation';
 import { useMediaItem } from '../../hooks/useRecords';
-import { DownloadStatus } from '../sync/DownloadStatus';
+import { DownloadStatus } from '../shared/DownloadStatus';
 import { PhotoPage, type PageProps } from './PhotoPage';
 import { VideoPage } from './VideoPage';
 

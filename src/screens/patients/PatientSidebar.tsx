@@ -11,9 +11,9 @@ import type { PatientSort } from '../../models/patientList';
 import { DEFAULT_SETTINGS } from '../../models/settings';
 import { useIsDark } from '../../theme/ThemeProvider';
 import { BackupReminder } from '../backup/BackupReminder';
+import { PatientList } from '../shared/patientList/PatientList';
+import { usePatientList } from '../shared/patientList/usePatientList';
 import { SyncChip } from '../sync/SyncChip';
-import { PatientList } from './PatientList';
-import { usePatientList } from './usePatientList';
 
 const SORT_OPTIONS: { sort: PatientSort; label: string }[] = [
   { sort: 'name', label: 'Name' },

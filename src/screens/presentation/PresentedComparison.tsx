@@ -7,7 +7,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { useComparedPhotos } from '../../hooks/useComparisons';
 import type { ComparisonView } from '../../models/comparison';
 import type { Size } from '../../models/geometry';
-import { DownloadStatus } from '../sync/DownloadStatus';
+import { DownloadStatus } from '../shared/DownloadStatus';
 
 interface PresentedComparisonProps {
   view: ComparisonView;

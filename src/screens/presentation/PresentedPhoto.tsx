@@ -15,7 +15,7 @@ import type { ComparedPhoto } from '../../models/comparison';
 import { formatDate, getCaptureDate } from '../../models/dates';
 import { fitSize, getDisplayedSize, type Size } from '../../models/geometry';
 import { getPresentedPhoto } from '../../services/comparisons/presentation';
-import { DownloadStatus } from '../sync/DownloadStatus';
+import { DownloadStatus } from '../shared/DownloadStatus';
 
 const MIN_SWIPE_DISTANCE = 60;
 

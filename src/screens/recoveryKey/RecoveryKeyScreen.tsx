@@ -3,11 +3,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
+import { IntroHeader } from '../../components/layout/IntroHeader';
 import { Page } from '../../components/layout/Page';
 import { useRevealRecoveryKey } from '../../hooks/useRecoveryKey';
 import { useServices } from '../../hooks/useServices';
-import { IntroHeader } from './IntroHeader';
-import { RecoveryKeyCard } from './RecoveryKeyCard';
+import { RecoveryKeyCard } from '../shared/recoveryKey/RecoveryKeyCard';
 
 export function RecoveryKeyScreen(): ReactElement {
   const navigation = useNavigation();

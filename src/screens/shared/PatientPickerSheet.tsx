@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Sheet } from '../../components/overlays/Sheet';
-import { PatientList } from '../patients/PatientList';
-import { usePatientList } from '../patients/usePatientList';
+import { PatientList } from './patientList/PatientList';
+import { usePatientList } from './patientList/usePatientList';
 
 interface PatientPickerSheetProps {
   selectedId?: string;

@@ -6,9 +6,8 @@ import type { IconName } from '../../components/icons/iconSymbols';
 import { ListRow } from '../../components/lists/ListRow';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useSyncActivity } from '../../hooks/useSync';
-import { formatByteCount } from '../../models/text';
+import { formatByteCount, formatPercent } from '../../models/text';
 import type { QueueEntry } from '../../services/sync/status';
-import { formatPercent } from './statusAppearance';
 
 const LEADING_SIZE = { width: 40, height: 40 };
 

@@ -1,6 +1,7 @@
 import type { IconName } from '../../components/icons/iconSymbols';
 import { formatRecentTime } from '../../models/dates';
 import type { SyncStatus } from '../../models/sync';
+import { formatPercent } from '../../models/text';
 import type { Tone } from '../../theme/tones';
 
 interface StatusAppearance {
@@ -86,11 +87,6 @@ const APPEARANCES: Record<SyncStatus['state'], StatusAppearance> = {
     tone: 'destructive',
   },
 };
-
-/** Rounds down, so that 100% is never shown before the end. */
-export function formatPercent(progress: number): string {
-  return `${Math.min(Math.floor(progress * 100), 99)}%`;
-}
 
 export function getStatusAppearance(status: SyncStatus): StatusAppearance {
   const appearance = APPEARANCES[status.state];

@@ -4,7 +4,7 @@ import { decode as decodeJpeg } from 'jpeg-js';
 import { estimateAlignment, type RgbaImage } from '../../imaging/estimateAlignment';
 import { suggestAlignPoints } from '../../models/alignment';
 import type { Alignment, Pair, PairIds } from '../../models/comparison';
-import { AppError } from '../../models/errors';
+import { AppError, throwIfCancelled } from '../../models/errors';
 import type { SimilarityTransform, Size } from '../../models/geometry';
 import type { MediaItem } from '../../models/records';
 import {
@@ -82,7 +82,7 @@ export function autoAlignPhotos(
   signal?: AbortSignal,
 ): Promise<Alignment | null> {
   return estimationMutex.runExclusive(async () => {
-    if (signal?.aborted) throw new AppError('cancelled', 'The alignment was aborted');
+    throwIfCancelled(signal);
     const photos = await getComparedPhotos(context, ids);
     const images = {
       a: await readDisplayedPixels(context, photos.a),

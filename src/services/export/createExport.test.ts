@@ -6,6 +6,7 @@ import {
   recordTestConsent,
   setSubscribed,
 } from '../../../test/factories';
+import { listTemporaryPaths } from '../../../test/libraryChecks';
 import { mediaItems } from '../../db/schema/library';
 import { createComparisonView, type ComparisonView } from '../../models/comparison';
 import {
@@ -15,7 +16,7 @@ import {
   type ExportOptions,
   type ExportSubject,
 } from '../../models/export';
-import { EXPORT_DIRECTORY, TEMPORARY_DIRECTORY } from '../../models/filePaths';
+import { EXPORT_DIRECTORY } from '../../models/filePaths';
 import { saveClinicProfile } from '../clinic';
 import { listConsents, withdrawConsent } from '../consent/consent';
 import { createPatient } from '../patients/patients';
@@ -49,10 +50,6 @@ function runExport(
 
 function getPrintedHtml(): string | undefined {
   return context.platform.printer.renderedDocuments[0]?.html;
-}
-
-function listTemporaryPaths(): string[] {
-  return context.platform.files.listPaths().filter((path) => path.startsWith(TEMPORARY_DIRECTORY));
 }
 
 describe('watermark', () => {
@@ -206,7 +203,7 @@ describe('files', () => {
   it('leaves only the shared file, where a purge deletes it', async () => {
     const { path } = await runExport({ format: 'pdf' });
 
-    expect(listTemporaryPaths()).toEqual([path]);
+    expect(listTemporaryPaths(context)).toEqual([path]);
     expect(path.startsWith(EXPORT_DIRECTORY)).toBe(true);
   });
 
@@ -215,7 +212,7 @@ describe('files', () => {
 
     await expect(runExport({ format: 'pdf' })).rejects.toMatchObject({ code: 'cancelled' });
 
-    expect(listTemporaryPaths()).toEqual([]);
+    expect(listTemporaryPaths(context)).toEqual([]);
   });
 
   it('never draws a thumbnail in place of a missing original', async () => {

@@ -9,10 +9,11 @@ import {
   recordTestConsent,
   setSubscribed,
 } from '../../../test/factories';
+import { listTemporaryPaths } from '../../../test/libraryChecks';
 import { mediaItems } from '../../db/schema/library';
 import type { AnnotationContent } from '../../models/annotation';
 import { createComparisonView } from '../../models/comparison';
-import { getTemporaryPath, TEMPORARY_DIRECTORY } from '../../models/filePaths';
+import { getTemporaryPath } from '../../models/filePaths';
 import type { MediaItem } from '../../models/records';
 import { saveAnnotation } from '../annotations/annotations';
 import { saveComparison } from '../comparisons/comparisons';
@@ -71,10 +72,6 @@ async function createVideo(bytes: Uint8Array): Promise<MediaItem> {
     fileExtension: 'mp4',
     durationSec: 2,
   });
-}
-
-function listTemporaryPaths(): string[] {
-  return context.platform.files.listPaths().filter((path) => path.startsWith(TEMPORARY_DIRECTORY));
 }
 
 it.each([1, 2 * MEBIBYTE, 2 * MEBIBYTE + 1])(
@@ -204,7 +201,7 @@ it('leaves no file after Cancel', async () => {
 
   await expect(exportEntries()).rejects.toMatchObject({ code: 'cancelled' });
 
-  expect(listTemporaryPaths()).toEqual([]);
+  expect(listTemporaryPaths(context)).toEqual([]);
 });
 
 it('fails rather than leave out an original that cannot be read', async () => {
@@ -213,5 +210,5 @@ it('fails rather than leave out an original that cannot be read', async () => {
 
   await expect(exportEntries()).rejects.toMatchObject({ code: 'ENOENT' });
 
-  expect(listTemporaryPaths()).toEqual([]);
+  expect(listTemporaryPaths(context)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
+import { IntroHeader } from '../../../components/layout/IntroHeader';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useAction } from '../../../hooks/useAction';
@@ -9,8 +10,7 @@ import { useSettings } from '../../../hooks/useSettings';
 import { recoveryKeySchema } from '../../../models/recoveryKey';
 import { confirmDeviceOwner } from '../../../services/deviceOwner';
 import { confirmAction } from '../../../stores/dialogStore';
-import { IntroHeader } from '../../recoveryKey/IntroHeader';
-import { RecoveryKeyField } from '../../recoveryKey/RecoveryKeyField';
+import { RecoveryKeyField } from '../../shared/recoveryKey/RecoveryKeyField';
 import { useSingleFieldForm } from './useSingleFieldForm';
 
 interface EnterKeyStepProps {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { TextField } from '../../../components/inputs/TextField';
+import { IntroHeader } from '../../../components/layout/IntroHeader';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { useServices } from '../../../hooks/useServices';
 import { createServerUrlSchema, formatServerUrl } from '../../../models/sync';
-import { IntroHeader } from '../../recoveryKey/IntroHeader';
 import { useSingleFieldForm } from './useSingleFieldForm';
 
 interface ServerStepProps {

@@ -4,7 +4,7 @@ import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useServices } from '../../../hooks/useServices';
 import { useSyncConnection } from '../../../hooks/useSync';
-import { SaveRecoveryKeyForm } from '../../recoveryKey/SaveRecoveryKeyForm';
+import { SaveRecoveryKeyForm } from '../../shared/recoveryKey/SaveRecoveryKeyForm';
 import { EnterKeyStep } from './EnterKeyStep';
 import { ServerStep } from './ServerStep';
 import { SwitchAccountStep } from './SwitchAccountStep';

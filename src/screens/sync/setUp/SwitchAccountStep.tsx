@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
+import { IntroHeader } from '../../../components/layout/IntroHeader';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { formatServerUrl, type SyncAccount } from '../../../models/sync';
 import { formatCount } from '../../../models/text';
 import type { AccountSwitch } from '../../../services/sync/setUp';
-import { IntroHeader } from '../../recoveryKey/IntroHeader';
 
 interface SwitchAccountStepProps {
   account: SyncAccount;

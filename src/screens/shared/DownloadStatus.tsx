@@ -9,9 +9,8 @@ import { useSettings } from '../../hooks/useSettings';
 import { useOriginalRequest, useRetrySync, useSyncActivity } from '../../hooks/useSync';
 import type { MediaItem } from '../../models/records';
 import type { SyncProblem } from '../../models/sync';
-import { formatByteCount } from '../../models/text';
+import { formatByteCount, formatPercent } from '../../models/text';
 import { SHADOWS } from '../../theme/tokens';
-import { formatPercent } from './statusAppearance';
 
 const PROBLEM_TEXTS: Partial<Record<SyncProblem, string>> = {
   offline: 'Offline. It will download when you are connected.',

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useMeasuredSize } from '../../components/media/useMeasuredSize';
-import { Text } from '../../components/text/Text';
-import { clampValue } from '../../models/geometry';
-import { SECTION_TITLES, type PatientSection } from '../../models/patientList';
-import { playHaptic } from '../../theme/haptics';
+import { useMeasuredSize } from '../../../components/media/useMeasuredSize';
+import { Text } from '../../../components/text/Text';
+import { clampValue } from '../../../models/geometry';
+import { SECTION_TITLES, type PatientSection } from '../../../models/patientList';
+import { playHaptic } from '../../../theme/haptics';
 
 const MAX_LETTER_HEIGHT = 16;
 const MIN_LETTER_HEIGHT = 11;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { TextField } from '../../components/inputs/TextField';
-import { ListGroup } from '../../components/lists/ListGroup';
+import { TextField } from '../../../components/inputs/TextField';
+import { ListGroup } from '../../../components/lists/ListGroup';
 
 interface RecoveryKeyFieldProps {
   value: string;

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../../components/buttons/Touchable';
-import { Skeleton } from '../../components/feedback/Skeleton';
-import { Avatar } from '../../components/lists/Avatar';
-import { Thumbnail } from '../../components/media/Thumbnail';
-import { Text } from '../../components/text/Text';
-import type { PatientSummary } from '../../models/patientList';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Avatar } from '../../../components/lists/Avatar';
+import { Thumbnail } from '../../../components/media/Thumbnail';
+import { Text } from '../../../components/text/Text';
+import type { PatientSummary } from '../../../models/patientList';
 
 const THUMBNAIL_SIZE = { width: 44, height: 44 };
 const ROW_CLASS_NAME = 'mx-2 min-h-[62px] flex-row items-center gap-3 rounded-input p-2';

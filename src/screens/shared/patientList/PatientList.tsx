@@ -2,18 +2,18 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { ErrorState } from '../../components/feedback/ErrorState';
-import { ListSkeleton } from '../../components/feedback/Skeleton';
-import { Text } from '../../components/text/Text';
-import { useToday } from '../../hooks/useToday';
-import { formatPatientIdentifiers } from '../../models/patient';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { ListSkeleton } from '../../../components/feedback/Skeleton';
+import { Text } from '../../../components/text/Text';
+import { useToday } from '../../../hooks/useToday';
+import { formatPatientIdentifiers } from '../../../models/patient';
 import {
   buildListEntries,
   formatVisitSummary,
   type PatientListEntry,
-} from '../../models/patientList';
-import { cleanText, formatCount } from '../../models/text';
+} from '../../../models/patientList';
+import { cleanText, formatCount } from '../../../models/text';
 import { AlphabetIndex } from './AlphabetIndex';
 import { PatientRow, PatientRowSkeleton } from './PatientRow';
 import type { PatientListState } from './usePatientList';

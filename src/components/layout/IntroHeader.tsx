@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/icons/Icon';
-import type { IconName } from '../../components/icons/iconSymbols';
-import { Text } from '../../components/text/Text';
+import { Icon } from '../icons/Icon';
+import type { IconName } from '../icons/iconSymbols';
+import { Text } from '../text/Text';
 
 interface IntroHeaderProps {
   icon: IconName;

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/buttons/Button';
-import { ErrorState } from '../../components/feedback/ErrorState';
-import { Skeleton } from '../../components/feedback/Skeleton';
-import { ListGroup } from '../../components/lists/ListGroup';
-import { ListRow } from '../../components/lists/ListRow';
-import { useConfirmRecoveryKeySaved, useRecoveryKey } from '../../hooks/useRecoveryKey';
-import { IntroHeader } from './IntroHeader';
+import { Button } from '../../../components/buttons/Button';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { IntroHeader } from '../../../components/layout/IntroHeader';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { useConfirmRecoveryKeySaved, useRecoveryKey } from '../../../hooks/useRecoveryKey';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 
 interface SaveRecoveryKeyFormProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Button } from '../../components/buttons/Button';
-import { Text } from '../../components/text/Text';
-import { usePrintRecoveryKey } from '../../hooks/useRecoveryKey';
-import { getRecoveryKeyLines } from '../../models/recoveryKey';
+import { Button } from '../../../components/buttons/Button';
+import { Text } from '../../../components/text/Text';
+import { usePrintRecoveryKey } from '../../../hooks/useRecoveryKey';
+import { getRecoveryKeyLines } from '../../../models/recoveryKey';
 
 const MONOSPACE_STYLE = {
   fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),

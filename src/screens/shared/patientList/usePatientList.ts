@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { usePatientListWindow } from '../../hooks/usePatients';
+import { usePatientListWindow } from '../../../hooks/usePatients';
 import {
   getWindowOffset,
   type PatientListWindow,
   type PatientSort,
-} from '../../models/patientList';
+} from '../../../models/patientList';
 
 export interface PatientListState {
   query: UseQueryResult<PatientListWindow>;
