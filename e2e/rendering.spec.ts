@@ -64,6 +64,18 @@ test('a drag of an align point causes no React commit per frame', async ({ page 
   expect(commitCount).toBeLessThan(MAX_COMMIT_COUNT);
 });
 
+test('a covered grid does not mount the rows outside its viewport', async ({ page, dev }) => {
+  await dev.fillLibrary(62);
+  await getButton(page, /^Zoe Whitfield/).click();
+  await getButton(page, /^Photo, /)
+    .first()
+    .click();
+  await expect(page.getByTestId('media-pager')).toBeVisible();
+  await waitUntilSettled(page);
+
+  expect(await page.locator('[aria-label^="Photo, Upper back"]').count()).toBeLessThan(60);
+});
+
 test('the list and the visit grid load only thumbnails', async ({ page, device }) => {
   const directories = new Set<string | undefined>();
   page.on('request', (request) => {

@@ -11,6 +11,7 @@ import { createFakeBilling } from '../fakeBilling';
 import { hidePanel, setPanelOpen } from '../panel/panelStore';
 import { getServiceUrl } from '../ports';
 import { createBrowserCamera } from './camera/createBrowserCamera';
+import { preserveCoveredScreenLayout } from './coveredScreens';
 import { DateInput } from './DateInput';
 import {
   browserDocumentPicker,
@@ -34,6 +35,7 @@ import { createBrowserViewCapturer } from './viewCapturer';
 /** The Expo adapters that work in a browser, and stand-ins for the others. */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   await completeRequestedReset();
+  preserveCoveredScreenLayout();
 
   const simulation = createSimulationStore();
   if (!simulation.getState().isPanelVisible) {

@@ -7,6 +7,7 @@ import { isInList } from '../conditions';
 import type { Queryable } from '../database';
 import type { RecordSource } from '../recordCodec';
 import { mediaItems } from '../schema/library';
+import { outbox, uploadJobs } from '../schema/sync';
 
 export interface LibraryContents {
   patientCount: number;
@@ -45,6 +46,12 @@ const IS_SET = sql`>= ''`;
 
 const COUNT_MISSING_ORIGINALS = sql`select count(*) from media_items where file_uri is null`;
 
+/** Without a condition, SQLite counts by the page instead of by the row. */
+function countUnrefusedRows(queue: typeof outbox | typeof uploadJobs): SQL {
+  return sql`(select count(*) from ${queue})
+    - (select count(*) from ${queue} where refusal_reason ${IS_SET})`;
+}
+
 export function countLibraryContents(queryable: Queryable): Promise<LibraryContents> {
   return selectCounts(queryable, {
     patientCount: sql`select count(*) from patients`,
@@ -56,8 +63,8 @@ export function countLibraryContents(queryable: Queryable): Promise<LibraryConte
 /** An upload whose row was refused waits with that row, and is counted with it. */
 export function countSyncBacklog(queryable: Queryable): Promise<SyncBacklog> {
   return selectCounts(queryable, {
-    recordCount: sql`select count(*) from outbox where refusal_reason is null`,
-    uploadCount: sql`select (select count(*) from upload_jobs where refusal_reason is null)
+    recordCount: sql`select ${countUnrefusedRows(outbox)}`,
+    uploadCount: sql`select ${countUnrefusedRows(uploadJobs)}
       - (select count(*) from outbox cross join upload_jobs on media_id = record_id
         where outbox.refusal_reason ${IS_SET} and upload_jobs.refusal_reason is null)`,
     downloadCount: COUNT_MISSING_ORIGINALS,
