@@ -5,8 +5,8 @@ import type { ServiceContext } from '../services/context';
 /** The first element of the key of every query that reads the database. */
 export const LIBRARY_QUERY_KEY = 'library';
 
-/** Bookkeeping tables. A commit that changes only these refreshes no library query. */
-const BOOKKEEPING_TABLES = new Set([
+/** A commit that changes only these tables refreshes no library query. */
+const INTERNAL_TABLES = new Set([
   'orphan_files',
   'outbox',
   'patient_summaries',
@@ -52,7 +52,7 @@ export function keepQueriesFresh(context: ServiceContext, queryClient: QueryClie
   }
 
   const stopCommitListener = context.database.subscribeToCommits((changedTables) => {
-    if ([...changedTables].some((table) => !BOOKKEEPING_TABLES.has(table))) void refreshQueries();
+    if ([...changedTables].some((table) => !INTERNAL_TABLES.has(table))) void refreshQueries();
   });
   const stopLifecycleListener = context.platform.lifecycle.subscribeToState((state) => {
     if (state === 'active') void refreshQueries();

@@ -10,7 +10,7 @@ import { SYNC_QUERY_KEY } from './useSync';
 
 const STATUS_REFRESH_INTERVAL_MS = 300;
 
-/** The sync queries also depend on the engine and on the bookkeeping tables. */
+/** The sync queries also depend on the engine and on the internal tables. */
 function keepSyncQueriesFresh(
   { database, sync }: ServiceContext,
   queryClient: QueryClient,

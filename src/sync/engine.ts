@@ -12,7 +12,7 @@ import { openSession, type SyncEnvironment } from './session';
 interface DownloadRequest {
   /** Resolves when each original has arrived or cannot be downloaded now. Never rejects. */
   completion: Promise<void>;
-  /** Returns the originals to their turn in the background queue. */
+  /** Returns the originals to their default priority in the background queue. */
   release(): void;
 }
 

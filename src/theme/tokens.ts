@@ -1,6 +1,6 @@
 // tailwind.config.js loads this module in Node, so it imports nothing.
 
-/** A `…Text` colour is readable on the grounds and on its `…Tint`; the bare colour is a fill. */
+/** A `…Text` colour is readable on the backgrounds and on its `…Tint`; the bare colour is a fill. */
 const LIGHT_PALETTE = {
   page: '#F2F2F7',
   card: '#FFFFFF',
@@ -81,7 +81,7 @@ export const PALETTES = {
   },
 };
 
-/** Grounds of the glyph tiles in list rows; the same in light and dark. */
+/** Backgrounds of the glyph tiles in list rows; the same in light and dark. */
 export const TILE_COLORS = {
   blue: '#007AFF',
   indigo: '#5856D6',

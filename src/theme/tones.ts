@@ -13,7 +13,7 @@ const TONE_COLOR_NAMES = {
   warning: 'warningText',
 } as const satisfies Record<string, keyof Palette>;
 
-/** The colour of text or an icon. `tertiary` is for icons only; `active` needs a dark ground. */
+/** The colour of text or an icon. `tertiary` is for icons only; `active` needs a dark background. */
 export type Tone = keyof typeof TONE_COLOR_NAMES | 'white' | 'black';
 
 export function getToneColor(palette: Palette, tone: Tone): string {

@@ -6,7 +6,7 @@ import { LABEL_METRICS, type LayerLabel } from '../../models/layerLabels';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { isLightColor } from './layerStyles';
 
-const MEASUREMENT_GROUND = 'rgba(20,20,22,0.8)';
+const MEASUREMENT_BACKGROUND = 'rgba(20,20,22,0.8)';
 
 interface LabelPillProps {
   layer: AnnotationLayer;
@@ -29,7 +29,7 @@ export function LabelPill({ layer, label }: LabelPillProps): ReactElement {
       <View
         style={{
           maxWidth,
-          backgroundColor: isTextLayer ? layer.color : MEASUREMENT_GROUND,
+          backgroundColor: isTextLayer ? layer.color : MEASUREMENT_BACKGROUND,
           borderRadius: LABEL_METRICS.radius * fontSize,
           paddingHorizontal: LABEL_METRICS.paddingX * fontSize,
           paddingVertical: LABEL_METRICS.paddingY * fontSize,

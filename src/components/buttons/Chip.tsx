@@ -35,7 +35,7 @@ export function Chip({
   className,
   ...controlProps
 }: ChipProps): ReactElement {
-  const { className: groundClassName, tone } = isSelected
+  const { className: backgroundClassName, tone } = isSelected
     ? getButtonAppearance('tinted')
     : APPEARANCES[variant];
   const isStatus = variant === 'status';
@@ -51,7 +51,7 @@ export function Chip({
         className={clsx(
           'flex-row items-center gap-1.5 rounded-full',
           isStatus ? 'min-h-7 px-2.5' : 'min-h-[34px] px-3.5',
-          groundClassName,
+          backgroundClassName,
         )}
       >
         {icon && <Icon name={icon} size={16} tone={iconTone ?? tone} />}

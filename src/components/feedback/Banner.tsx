@@ -37,11 +37,11 @@ export function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactElement {
-  const { className: groundClassName, tone } = STATUS_APPEARANCES[variant];
+  const { className: backgroundClassName, tone } = STATUS_APPEARANCES[variant];
   const isAlert = variant === 'destructive';
 
   return (
-    <View className={clsx('flex-row gap-2.5 rounded-card px-3.5 py-3', groundClassName)}>
+    <View className={clsx('flex-row gap-2.5 rounded-card px-3.5 py-3', backgroundClassName)}>
       <Icon name={icon} size={20} tone={tone} />
       <View className="flex-1">
         <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">

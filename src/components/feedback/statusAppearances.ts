@@ -1,4 +1,4 @@
-/** The ground and text colour of a badge or banner. */
+/** The background and text colour of a badge or banner. */
 export const STATUS_APPEARANCES = {
   neutral: { className: 'bg-fill', tone: 'secondary' },
   action: { className: 'bg-action-tint', tone: 'action' },

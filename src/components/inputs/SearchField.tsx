@@ -10,12 +10,12 @@ interface SearchFieldProps extends TextInputProps {
   /** Read by screen readers. */
   label: string;
   /** The colour behind the field. */
-  ground?: 'card' | 'page';
+  background?: 'card' | 'page';
 }
 
 export function SearchField({
   label,
-  ground = 'page',
+  background = 'page',
   className,
   ...inputProps
 }: SearchFieldProps): ReactElement {
@@ -24,7 +24,7 @@ export function SearchField({
       <View
         className={clsx(
           'absolute inset-x-0 inset-y-0.5 rounded-full',
-          ground === 'card' ? 'bg-field' : 'bg-fill',
+          background === 'card' ? 'bg-field' : 'bg-fill',
         )}
       />
       <Icon name="search" size={20} tone="secondary" />

@@ -6,7 +6,7 @@ import { useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 const ALL_EDGES: readonly Edge[] = ['top', 'right', 'bottom', 'left'];
 
 interface ScreenProps {
-  ground?: 'page' | 'card';
+  background?: 'page' | 'card';
   /** The edges to keep clear. Omit `bottom` for a list that scrolls under the home bar. */
   edges?: readonly Edge[];
   testID?: string;
@@ -14,7 +14,7 @@ interface ScreenProps {
 }
 
 export function Screen({
-  ground = 'page',
+  background = 'page',
   edges = ALL_EDGES,
   testID,
   children,
@@ -28,7 +28,7 @@ export function Screen({
   return (
     <View
       testID={testID}
-      className={clsx('flex-1', ground === 'page' ? 'bg-page' : 'bg-card')}
+      className={clsx('flex-1', background === 'page' ? 'bg-page' : 'bg-card')}
       style={{
         paddingTop: getPadding('top'),
         paddingRight: getPadding('right'),

@@ -21,7 +21,7 @@ export function Avatar({ name, size = 44, children }: AvatarProps): ReactElement
       style={{ width: size, height: size }}
     >
       {children || (
-        <LinearGradient colors={GRADIENTS.avatar} style={styles.initialsGround}>
+        <LinearGradient colors={GRADIENTS.avatar} style={styles.initialsBackground}>
           <Text
             tone="white"
             weight="semibold"
@@ -37,5 +37,5 @@ export function Avatar({ name, size = 44, children }: AvatarProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  initialsGround: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  initialsBackground: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

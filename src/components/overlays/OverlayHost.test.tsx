@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { pressButton } from '../../../test/pressButton';
 import { confirmAction } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 import { Button } from '../buttons/Button';
@@ -18,10 +19,6 @@ afterEach(() => {
 
 function renderInHost(element: ReactElement = <Text>Patients</Text>): void {
   render(element, { wrapper: OverlayHost });
-}
-
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function FormWithPicker({ onClose = jest.fn() }) {

@@ -17,7 +17,7 @@ import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 const DRAG_ACTIVATION_DISTANCE = 10;
 const DRAG_CLOSE_DISTANCE = 100;
 const WINDOW_MARGIN = 20;
-const CENTRED_FULL_HEIGHT = 720;
+const CENTERED_FULL_HEIGHT = 720;
 
 interface SheetProps extends SheetHeaderProps {
   isOpen?: boolean;
@@ -42,13 +42,13 @@ function SheetFrame({
   ...headerProps
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { title, onClose } = headerProps;
-  const { isTablet: isCentred, height: windowHeight } = useLayout();
+  const { isTablet: isCentered, height: windowHeight } = useLayout();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const isFullHeight = height === 'full' || !isScrollable;
 
   const dragToClose = Gesture.Pan()
-    .enabled(!isCentred)
+    .enabled(!isCentered)
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
@@ -63,20 +63,20 @@ function SheetFrame({
         style={[
           styles.area,
           {
-            justifyContent: isCentred ? 'center' : 'flex-end',
+            justifyContent: isCentered ? 'center' : 'flex-end',
             paddingTop: insets.top + WINDOW_MARGIN,
-            paddingBottom: isCentred ? insets.bottom + WINDOW_MARGIN : 0,
+            paddingBottom: isCentered ? insets.bottom + WINDOW_MARGIN : 0,
           },
         ]}
       >
         <Appear
-          startOffset={isCentred ? 24 : windowHeight / 2}
-          startOpacity={isCentred ? 0 : 1}
+          startOffset={isCentered ? 24 : windowHeight / 2}
+          startOpacity={isCentered ? 0 : 1}
           dragOffset={dragOffset}
           style={[
             styles.frame,
-            isCentred && { maxWidth: WIDTHS.sheet },
-            isFullHeight && { height: isCentred ? CENTRED_FULL_HEIGHT : windowHeight },
+            isCentered && { maxWidth: WIDTHS.sheet },
+            isFullHeight && { height: isCentered ? CENTERED_FULL_HEIGHT : windowHeight },
           ]}
         >
           <View
@@ -85,14 +85,14 @@ function SheetFrame({
             aria-label={title}
             className={clsx(
               'shrink grow overflow-hidden bg-page',
-              isCentred ? 'rounded-sheet' : 'rounded-t-sheet',
+              isCentered ? 'rounded-sheet' : 'rounded-t-sheet',
             )}
-            style={[SHADOWS.overlay, { paddingBottom: isCentred ? 0 : insets.bottom }]}
+            style={[SHADOWS.overlay, { paddingBottom: isCentered ? 0 : insets.bottom }]}
           >
             {hasHeader && (
               <GestureDetector gesture={dragToClose}>
                 <View collapsable={false} className="pt-1">
-                  {!isCentred && (
+                  {!isCentered && (
                     <View className="absolute top-1.5 h-1 w-9 self-center rounded-full bg-tertiary opacity-50" />
                   )}
                   <SheetHeader {...headerProps} />

@@ -119,7 +119,7 @@ function selectOutgoingEntries(refusalTest: SQL): SQL {
     from upload_jobs where refusal_reason ${refusalTest} and media_id not in (select record_id from outbox)`;
 }
 
-/** Returns up to `limit` entries that wait for Retry, and as many that wait for their turn. */
+/** Returns up to `limit` entries that wait for Retry, and as many that are queued. */
 export async function selectQueueEntries(
   queryable: Queryable,
   failedDownloadIds: readonly string[],

@@ -28,7 +28,7 @@ function countItemsInBatch(
 }
 
 /** A row has its own entry unless its container is listed and was deleted together with it. */
-function isListedApartFrom(
+function isListedSeparately(
   table: TrashableTable,
   container: TrashableTable,
   isContainerShown: SQL,
@@ -62,7 +62,7 @@ async function selectVisitEntries(queryable: Queryable, limit: number): Promise<
       and(
         isNotNull(visits.deletedAt),
         not(IS_VISIT_SHOWN),
-        isListedApartFrom(visits, patients, IS_PATIENT_SHOWN),
+        isListedSeparately(visits, patients, IS_PATIENT_SHOWN),
       ),
     )
     .orderBy(desc(visits.retentionStartedAt))
@@ -86,8 +86,8 @@ async function selectItemEntries(queryable: Queryable, limit: number): Promise<T
     .where(
       and(
         isNotNull(mediaItems.deletedAt),
-        isListedApartFrom(mediaItems, visits, IS_VISIT_SHOWN),
-        isListedApartFrom(mediaItems, patients, IS_PATIENT_SHOWN),
+        isListedSeparately(mediaItems, visits, IS_VISIT_SHOWN),
+        isListedSeparately(mediaItems, patients, IS_PATIENT_SHOWN),
       ),
     )
     .orderBy(desc(mediaItems.retentionStartedAt))

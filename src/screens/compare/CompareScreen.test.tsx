@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { TestContext } from '../../../test/createTestContext';
 import { createTestPhotos } from '../../../test/factories';
 import { navigateTo } from '../../../test/navigateTo';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, reportLayouts } from '../../../test/renderApp';
 import type { MediaItem } from '../../models/records';
 import { listComparisons } from '../../services/comparisons/comparisons';
@@ -21,10 +22,6 @@ async function openCompare(): Promise<{
   await screen.findByRole('button', { name: 'Save comparison', disabled: false });
   reportLayouts();
   return { context, patientId, photos };
-}
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('saves the divider where a screen reader has moved it', async () => {

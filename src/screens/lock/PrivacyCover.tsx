@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppMark } from '../../components/brand/AppMark';
 import { WindowCover } from './WindowCover';
 
-/** Hides the screen in the app switcher. Android does not blur, so the ground is opaque there. */
+/** Hides the screen in the app switcher. Android does not blur, so the background is opaque there. */
 export function PrivacyCover(): ReactElement {
   return (
     <WindowCover>

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestPhoto, createTestPhotos } from '../../../test/factories';
 import { navigateTo } from '../../../test/navigateTo';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, reportLayouts } from '../../../test/renderApp';
 import type { TestContext } from '../../../test/createTestContext';
 import { getDefaultTagId } from '../../models/derivedIds';
@@ -29,10 +30,6 @@ async function openViewer(
 
 function findPhoto(position: string): Promise<unknown> {
   return screen.findByLabelText(new RegExp(`^Photo ${position},`));
-}
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('turns the page on a swipe', async () => {

@@ -22,19 +22,19 @@ interface CollapsingProps {
 
 function PatientIdentity({
   patient,
-  isCentred,
+  isCentered,
 }: {
   patient: PatientProfile;
-  isCentred: boolean;
+  isCentered: boolean;
 }): ReactElement {
   const details = formatPatientDetails(patient, useToday());
-  const textClassName = clsx('max-w-full', isCentred && 'text-center');
+  const textClassName = clsx('max-w-full', isCentered && 'text-center');
   return (
-    <View className={isCentred ? 'w-full items-center' : 'flex-1 items-start'}>
+    <View className={isCentered ? 'w-full items-center' : 'flex-1 items-start'}>
       <Text
         role="heading"
         variant="title1"
-        numberOfLines={isCentred ? undefined : 2}
+        numberOfLines={isCentered ? undefined : 2}
         className={textClassName}
       >
         {patient.displayName}
@@ -63,7 +63,7 @@ export function PatientHero({ patient, scrollOffset }: CollapsingProps): ReactEl
         <Avatar name={patient.displayName} size={AVATAR_SIZE} />
       </Animated.View>
       <View className="w-full items-center">
-        <PatientIdentity patient={patient} isCentred />
+        <PatientIdentity patient={patient} isCentered />
         {!patient.isRecovered && (
           <View className="-mb-1 max-w-full">
             <ConsentChip patientId={patient.id} />
@@ -112,7 +112,7 @@ export function PatientHeader({
       {isTablet ? (
         <>
           <Avatar name={patient.displayName} size={72} />
-          <PatientIdentity patient={patient} isCentred={false} />
+          <PatientIdentity patient={patient} isCentered={false} />
         </>
       ) : (
         <CompactTitle patient={patient} scrollOffset={scrollOffset} />

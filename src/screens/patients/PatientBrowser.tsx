@@ -45,7 +45,7 @@ export function PatientBrowser({
     <View className="flex-1 flex-row">
       {(isSplit || !patientId) && (
         <View className={clsx(isSplit ? 'w-sidebar border-r border-separator' : 'flex-1')}>
-          <Screen ground="card" edges={isSplit ? ['top', 'left'] : ['top', 'left', 'right']}>
+          <Screen background="card" edges={isSplit ? ['top', 'left'] : ['top', 'left', 'right']}>
             <PatientSidebar
               selectedId={patientId}
               onSelect={onSelect}

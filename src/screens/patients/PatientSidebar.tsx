@@ -89,7 +89,7 @@ export function PatientSidebar({
           <SearchField
             label="Search patients"
             placeholder="Name or record number"
-            ground="card"
+            background="card"
             value={searchText}
             onChangeText={setSearchText}
           />

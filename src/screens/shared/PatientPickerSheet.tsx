@@ -26,7 +26,7 @@ export function PatientPickerSheet({
         <SearchField
           label="Search patients"
           placeholder="Name or record number"
-          ground="page"
+          background="page"
           value={searchText}
           onChangeText={setSearchText}
         />

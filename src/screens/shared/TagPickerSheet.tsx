@@ -74,7 +74,7 @@ export function TagPickerSheet({
       <SearchField
         label={TEXTS[kind].search}
         placeholder={TEXTS[kind].search}
-        ground="page"
+        background="page"
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -42,8 +42,8 @@ export function QueueEntryRow({ entry }: { entry: QueueEntry }): ReactElement {
     entry.byteCount !== null && formatByteCount(entry.byteCount),
     entry.refusalReason !== null && (REFUSAL_TEXTS[entry.refusalReason] ?? 'Refused by the server'),
   ];
-  const turn = entry.direction === 'upload' ? 'To upload' : 'To download';
-  const value = progress === undefined ? turn : formatPercent(progress);
+  const queuedLabel = entry.direction === 'upload' ? 'To upload' : 'To download';
+  const value = progress === undefined ? queuedLabel : formatPercent(progress);
 
   return (
     <ListRow

@@ -5,6 +5,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useServices } from '../../hooks/useServices';
 import { useSyncConnection, useSyncOverview } from '../../hooks/useSync';
+import { RecoveryKeyRow } from './RecoveryKeyRow';
 import { formatLastSync, getStatusAppearance } from './statusAppearance';
 import { SyncSwitchRow } from './SyncSwitchRow';
 
@@ -33,12 +34,7 @@ export function SyncSettingsGroup(): ReactElement {
           onPress={() => navigation.navigate('SyncSettings')}
         />
       )}
-      <ListRow
-        icon="key"
-        iconColor="orange"
-        title="Recovery key"
-        onPress={() => navigation.navigate('RecoveryKey')}
-      />
+      <RecoveryKeyRow />
     </ListGroup>
   );
 }

@@ -10,6 +10,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useSyncConnection, useSyncOverview } from '../../hooks/useSync';
 import { AccountGroups } from './AccountGroups';
+import { RecoveryKeyRow } from './RecoveryKeyRow';
 import { SetUpSheet } from './setUp/SetUpSheet';
 import { SyncQueueLists } from './SyncQueueLists';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -48,7 +49,6 @@ function SyncIntroduction({ onSetUp }: { onSetUp: () => void }): ReactElement {
 }
 
 function SyncSettingsContent({ onSetUp }: { onSetUp: () => void }): ReactElement {
-  const navigation = useNavigation();
   const overview = useSyncOverview();
   const connection = useSyncConnection();
   const failedQuery = [overview, connection].find((query) => query.isError);
@@ -70,12 +70,7 @@ function SyncSettingsContent({ onSetUp }: { onSetUp: () => void }): ReactElement
       <SyncStatusCard overview={overview.data} />
       <ListGroup separatorInset="icon" footer="Only your devices can read what is synced.">
         <SyncSwitchRow />
-        <ListRow
-          icon="key"
-          iconColor="orange"
-          title="Recovery key"
-          onPress={() => navigation.navigate('RecoveryKey')}
-        />
+        <RecoveryKeyRow />
       </ListGroup>
       {isSignedIn && account && <AccountGroups account={account} />}
       {backlog && <SyncQueueLists backlog={backlog} />}

@@ -72,7 +72,7 @@ export function TagSettingsScreen(): ReactElement {
       <SearchField
         label={`Search ${kind}s`}
         placeholder="Search"
-        ground="page"
+        background="page"
         value={searchText}
         onChangeText={setSearchText}
       />
