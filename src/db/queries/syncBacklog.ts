@@ -92,7 +92,7 @@ async function describeEntries(
       'id', entry.id, 'source', source, 'direction', direction, 'refusalReason', refusal_reason,
       'name', coalesce(patient.display_name, location.name, procedure.name, series.name),
       'kind', item.kind, 'byteCount', item.byte_count, 'rotationDegrees', item.rotation_degrees,
-      'thumbUri', iif(patient.hides_thumbnails, null, item.thumb_uri))
+      'thumbUri', iif(not patient.hides_thumbnails, item.thumb_uri, null))
     from entry
     left join media_items as item on item.id = entry.id
     left join visits as visit on visit.id = entry.id

@@ -72,9 +72,10 @@ async function selectVisitEntries(queryable: Queryable, limit: number): Promise<
 
 async function selectItemEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
   const { kind, locationId, rotationDegrees, capturedAt, utcOffsetMinutes } = mediaItems;
+  // A purged patient may have hidden thumbnails, so a missing row hides them too.
   const thumbUri = sql<
     string | null
-  >`iif(${patients.hidesThumbnails}, null, ${mediaItems.thumbUri})`;
+  >`iif(not ${patients.hidesThumbnails}, ${mediaItems.thumbUri}, null)`;
   const rows = await queryable
     .select({
       ...getCommonColumns(mediaItems),

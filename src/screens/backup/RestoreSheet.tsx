@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
+import { reportError } from '../../hooks/reportError';
 import { useRestoreBackup } from '../../hooks/useBackup';
 import { getUserMessage, hasErrorCode } from '../../models/errors';
 import { formatByteCount } from '../../models/text';
@@ -24,6 +25,14 @@ export function RestoreSheet({ document, onClose }: RestoreSheetProps): ReactEle
   const [keyInput, setKeyInput] = useState('');
   const [error, setError] = useState<unknown>(null);
   const isKeyError = hasErrorCode(error, 'invalid-input');
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function closeSheet(): Promise<void> {
     onClose();
@@ -35,8 +44,12 @@ export function RestoreSheet({ document, onClose }: RestoreSheetProps): ReactEle
     try {
       await restoreBackup(document, keyInput);
     } catch (restoreError) {
-      if (!hasErrorCode(restoreError, 'cancelled')) setError(restoreError);
-      return;
+      if (isMountedRef.current) {
+        if (!hasErrorCode(restoreError, 'cancelled')) setError(restoreError);
+        return;
+      }
+      // The lock unmounts the sheet while the restore goes on; the alert waits for the unlock.
+      reportError('Could not restore', restoreError);
     }
     await closeSheet();
   }

@@ -13,6 +13,7 @@ import type { RouteParams } from '../../navigation/routes';
 import type { CameraPreviewProps } from '../../platform/types';
 import type { NewMediaItem } from '../../services/media/storeMediaItem';
 import { updateSettings } from '../../services/settings';
+import { moveToTrash } from '../../services/trash/trash';
 
 function createDeferred() {
   let resolve = () => {};
@@ -198,6 +199,16 @@ it('keeps a recording that ends at the limit of the free space, and says why it 
   expect(await screen.findByText(/space ran out/)).toBeOnTheScreen();
   expect(handle.recordVideo).toHaveBeenCalledWith(250e6);
   expect(await findNewItem(context)).toMatchObject({ kind: 'video' });
+});
+
+it('keeps a recording whose patient is deleted on another device meanwhile', async () => {
+  const { context, earlierPhoto } = await startCapture();
+  await startRecording();
+
+  await act(() => moveToTrash(context, [{ type: 'patient', id: earlierPhoto.patientId }]));
+  await pressButton('Stop recording');
+
+  expect(await findNewItem(context)).toMatchObject({ kind: 'video', deletedAt: null });
 });
 
 it('leaves sound off when the microphone is refused', async () => {

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
 import { Toolbar, ToolbarDivider, ToolbarItem } from '../../components/buttons/Toolbar';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRotatePhoto } from '../../hooks/useMediaEdits';
 import { useMoveToTrash } from '../../hooks/useMoveToTrash';
 import type { MediaPreview } from '../../models/records';
-import { usePlatform } from '../../platform/PlatformContext';
 import { useLayout } from '../../theme/useLayout';
 import { ExportSheet } from '../export/ExportSheet';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ViewerActionsProps {
   patientId: string;
@@ -24,8 +22,7 @@ interface ViewerActionsProps {
 export function ViewerActions({ patientId, item, hasLabels }: ViewerActionsProps): ReactElement {
   const navigation = useNavigation();
   const { isTablet } = useLayout();
-  const { clock } = usePlatform();
-  const lastTrashTimeRef = useRef(0);
+  const isSecondTap = useDoubleTapGuard();
   const rotatePhoto = useRotatePhoto();
   const moveToTrash = useMoveToTrash();
   const [sharedId, setSharedId] = useState<string | null>(null);
@@ -33,11 +30,8 @@ export function ViewerActions({ patientId, item, hasLabels }: ViewerActionsProps
   const isPhoto = item.kind === 'photo';
   const labelPosition = hasLabels ? 'beside' : 'hidden';
 
-  /** The next item appears under the same button, where a double tap would trash it too. */
   async function trashItem(): Promise<void> {
-    const now = clock.getTime();
-    if (Math.abs(now - lastTrashTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastTrashTimeRef.current = now;
+    if (isSecondTap()) return;
     await moveToTrash.run([{ type: 'mediaItem', id: mediaId }], isPhoto ? 'Photo' : 'Video');
   }
 

@@ -12,6 +12,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { Menu, type MenuItem } from '../../components/overlays/Menu';
 import { useAction } from '../../hooks/useAction';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useTags } from '../../hooks/useTags';
 import type { Tag } from '../../models/tags';
@@ -25,6 +26,7 @@ export function TagSettingsScreen(): ReactElement {
   const tags = useTags(kind);
   const move = useAction('Could not change the order', moveTag);
   const archive = useAction('Could not change the list', setTagArchived);
+  const isSecondTap = useDoubleTapGuard();
   const [searchText, setSearchText] = useState('');
   const [editor, setEditor] = useState<{ tag: Tag | null } | null>(null);
 
@@ -130,7 +132,7 @@ export function TagSettingsScreen(): ReactElement {
                   variant="tinted"
                   label="Unarchive"
                   aria-label={`Unarchive ${tag.name}`}
-                  onPress={() => archive.run(kind, tag.id, false)}
+                  onPress={() => !isSecondTap() && archive.run(kind, tag.id, false)}
                 />
               }
             />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useAction } from '../../hooks/useAction';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { TrashEntry } from '../../models/trash';
 import { emptyTrash, purgeFromTrash } from '../../services/trash/purge';
 import { restoreFromTrash, restoreWholeTrash } from '../../services/trash/trash';
@@ -38,6 +39,7 @@ interface TrashActions {
 
 export function useTrashActions(): TrashActions {
   const [purgeProgress, setPurgeProgress] = useState<number | null>(null);
+  const isSecondTap = useDoubleTapGuard();
 
   function reportProgress(completedCount: number, totalCount: number): void {
     if (totalCount >= MIN_PROGRESS_FILE_COUNT)
@@ -65,7 +67,7 @@ export function useTrashActions(): TrashActions {
   });
 
   return {
-    restoreSelection: restore.run,
+    restoreSelection: async (selection) => !isSecondTap() && restore.run(selection),
     purgeSelection: purge.run,
     purgeProgress,
     isRestoring: restore.isRunning,

@@ -1,9 +1,15 @@
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestPhoto, createTestPhotos, setSubscribed } from '../../../test/factories';
+import {
+  createTestPatient,
+  createTestPhoto,
+  createTestPhotos,
+  setSubscribed,
+} from '../../../test/factories';
 import { selectMediaItem } from '../../db/queries/mediaItems';
 import { getPatient } from '../patients/patients';
 import { getPlan } from '../subscription/plan';
 import { getTimeline } from '../visits/visits';
+import { emptyTrash } from './purge';
 import { listTrashEntries, moveToTrash, restoreFromTrash, restoreWholeTrash } from './trash';
 
 const createItemTarget = (item) => ({ type: 'mediaItem', id: item.id });
@@ -158,4 +164,26 @@ it('restores the whole trash on the free tier', async () => {
   await restoreWholeTrash(context);
 
   expect(await listShownIds(context, photo.patientId)).toHaveLength(3);
+});
+
+it('lists no thumbnail for a purged patient, who may have hidden them', async () => {
+  const context = await createTestContext();
+  const patientId = await createTestPatient(context);
+  await moveToTrash(context, [{ type: 'patient', id: patientId }]);
+  await emptyTrash(context);
+
+  await moveToTrash(context, [createItemTarget(await createTestPhoto(context, { patientId }))]);
+
+  expect(await listTrashEntries(context, 10)).toMatchObject([{ item: { thumbUri: null } }]);
+});
+
+it('lists the thumbnail of a patient who does not hide them', async () => {
+  const context = await createTestContext();
+  const photo = await createTestPhoto(context);
+
+  await moveToTrash(context, [createItemTarget(photo)]);
+
+  expect(await listTrashEntries(context, 10)).toMatchObject([
+    { item: { thumbUri: photo.thumbUri } },
+  ]);
 });
