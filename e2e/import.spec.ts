@@ -125,7 +125,7 @@ test('shows all 8 EXIF orientations upright in thumbnail, viewer, export and gho
       page.getByRole('button', { name: 'Export PNG' }).click(),
     );
     expect(await readQuadrants(bytes), `export ${orientation}`).toEqual(UPRIGHT_QUADRANTS);
-    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
     await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
 
