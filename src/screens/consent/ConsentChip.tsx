@@ -12,7 +12,7 @@ export function ConsentChip({ patientId }: { patientId: string }): ReactElement 
   if (scope === undefined) return <View className="h-11" />;
   return (
     <Chip
-      icon="consent"
+      icon={scope ? 'consent' : 'signature'}
       iconTone={scope ? 'success' : 'secondary'}
       label={scope ? `Consent: ${SCOPE_LABELS[scope]}` : 'No consent on file'}
       onPress={() => navigation.navigate('Consent', { patientId })}
