@@ -1,4 +1,4 @@
-/** Names the newest write that the sender knows, in requests and in responses. */
+/** Identifies the newest write that the sender has seen, in requests and in responses. */
 export const CHECKPOINT_HEADER = 'sync-checkpoint';
 
 export interface Checkpoint {

@@ -10,7 +10,7 @@ interface TestExportTask extends ExportTask {
   cancel: () => void;
 }
 
-/** Records what a service asks to draw, and answers with a file of `RENDERED_BYTES`. */
+/** Records each render request of a service, and returns a file of `RENDERED_BYTES`. */
 export function createExportTask({ platform }: ServiceContext): TestExportTask {
   const controller = new AbortController();
   const requests: RenderRequest[] = [];

@@ -10,7 +10,7 @@ import type {
 
 export const SIMULATION_STORAGE_KEY = 'sameframe-dev-simulation';
 
-/** The state of the simulated device. It survives a reload. */
+/** The state of the simulated device. It persists across a reload. */
 export interface Simulation {
   securityLevel: SecurityLevel;
   /** `prompt` asks through the browser's confirmation dialog. */

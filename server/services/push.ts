@@ -59,7 +59,7 @@ async function applyPush(
 }
 
 /**
- * Also queues the directory of a record that the store does not know: after a database restore,
+ * Also queues the directory of a record that is not in the store: after a database restore,
  * storage can hold the parts of records that are newer than the dump.
  */
 async function deletePurgedParts(

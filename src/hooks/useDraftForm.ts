@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+
 import { confirmDiscardChanges } from '../stores/dialogStore';
 import { getDraftSlot } from '../stores/draftStore';
 

@@ -35,7 +35,7 @@ export interface FileExport {
   state: ExportState;
   /** Makes the file, unless one is ready, and opens the share sheet. Never rejects. */
   start: (getAnchor: () => Rectangle | undefined) => Promise<void>;
-  /** Stops the work, and forgets a ready file or an error. */
+  /** Stops the work, and discards a ready file or an error. */
   cancel: () => void;
 }
 

@@ -5,7 +5,7 @@ import { purgeExpiredRecords } from '../services/trash/purge';
 import { useServices } from './useServices';
 
 /**
- * Asks the store for the entitlement at launch and on resume, and purges expired trash on resume.
+ * Queries the store for the entitlement at launch and on resume, and purges expired trash on resume.
  * Neither loses anything by failing, and both run again on the next resume.
  */
 export function useMaintenance(): void {

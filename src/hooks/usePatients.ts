@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+
 import { AppError } from '../models/errors';
 import { formatPatientIdentifiers, type PatientFields } from '../models/patient';
 import type { PatientListRequest, PatientListWindow, PatientSummary } from '../models/patientList';

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+
 import type { Visit } from '../models/records';
 import type { TimelineHead } from '../models/timeline';
 import type { VisitFields } from '../models/visit';

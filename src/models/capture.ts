@@ -60,7 +60,7 @@ export function findViewShot(shots: Shot[], viewKey: string): Shot | undefined {
   return shots.findLast((shot) => shot.viewKey === viewKey && shot.status !== 'failed');
 }
 
-/** Returns 0 when there is no room to record. `freeByteCount` is null when it is unknown. */
+/** Returns 0 when there is too little free space to record. `freeByteCount` is null when it is unknown. */
 export function getMaxRecordingByteCount(freeByteCount: number | null): number {
   const usableByteCount = (freeByteCount ?? Infinity) - RESERVED_BYTE_COUNT;
   return Math.max(0, Math.min(usableByteCount, MAX_RECORDING_BYTE_COUNT));

@@ -9,7 +9,7 @@ export const EXPORT_PIXEL_WIDTH = 2400;
 export const WATERMARK_WIDTH_RATIO = 0.08;
 
 /**
- * Height divided by width. The minimum leaves room for captions and the watermark; the maximum keeps
+ * Height divided by width. The minimum leaves space for captions and the watermark; the maximum keeps
  * an export near 4096 px, the smallest texture limit of the supported devices.
  */
 const PICTURE_HEIGHT_RATIOS = { minimum: 0.25, maximum: 1.6 };

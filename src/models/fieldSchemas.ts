@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { CalendarDate } from './dates';
 import { countCharacters, formatCount } from './text';
 

@@ -19,7 +19,7 @@ export interface SyncAccount {
   email: string | null;
 }
 
-/** What the engine is doing. It lives in memory. */
+/** What the engine is doing. It is not persisted. */
 export interface SyncActivity {
   problem: SyncProblem | null;
   /** Consecutive passes that ended in a problem. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { formatLongDate, type CalendarDate } from './dates';
 import { createEntryDateSchema, noteSchema } from './fieldSchemas';
 import type { Visit } from './records';

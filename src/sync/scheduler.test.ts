@@ -7,7 +7,7 @@ import { CHANGE_DELAY_MS, getRetryDelayMs, POLL_INTERVAL_MS, startScheduler } fr
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Starts the scheduler over an engine whose passes end at once, and forgets the first pass. */
+/** Starts the scheduler over an engine whose passes end at once, and clears the record of the first pass. */
 async function startTestScheduler() {
   const context = await createTestContext();
   const activity = createActivityStore();
@@ -74,7 +74,7 @@ it('retries a first failure sooner than it polls', async () => {
   expect(syncNow).toHaveBeenCalled();
 });
 
-it('waits for as long as the server asks', async () => {
+it('waits for the delay that the server specifies', async () => {
   const { activity, syncNow } = await startTestScheduler();
 
   activity.setState({ problem: 'server-error', failureCount: 1, retryAfterMs: 60_000 });

@@ -2,7 +2,7 @@ const TABLET_MIN_WIDTH = 600;
 const SPLIT_MIN_WIDTH = 900;
 
 export interface Breakpoints {
-  /** Sheets are centred and bars have room for labels. */
+  /** Sheets are centred and bars have space for labels. */
   isTablet: boolean;
   /** A sidebar fits beside the main content. */
   isSplit: boolean;

@@ -70,7 +70,7 @@ export interface NodePlatform extends ServicePlatform {
 
 /**
  * Passing the `directory` of an earlier platform simulates a relaunch: its database connections
- * close without committing, stored data survives, and the clock and other controls reset.
+ * close without committing, stored data persists, and the clock and other controls reset.
  */
 export function createNodePlatform(options: { directory?: string } = {}): NodePlatform {
   const directory = options.directory ?? fs.mkdtempSync(join(tmpdir(), 'sameframe-'));

@@ -61,7 +61,7 @@ describe('401', () => {
 });
 
 describe('507', () => {
-  it('keeps the changes and sends them once there is room', async () => {
+  it('keeps the changes and sends them once the quota allows', async () => {
     const { tablet, phone } = await createDevicePair(getServer());
     await createTestPhoto(tablet);
     getServer().setFault('full');

@@ -143,7 +143,7 @@ describe('the account binding', () => {
     });
   });
 
-  it('asks nothing and sends nothing again after signing back in', async () => {
+  it('neither prompts nor resends after signing back in', async () => {
     const { account, tablet } = await createDevicePair(getServer());
     await createTestPatient(tablet);
     await syncDevices(tablet);

@@ -198,7 +198,7 @@ it('refuses to use an original that it cannot download', async () => {
   await expect(ensureOriginals(phone, [id])).rejects.toMatchObject({ code: 'not-downloaded' });
 });
 
-it('asks for a part that is not uploaded yet only after the server has changed', async () => {
+it('requests a part that is not uploaded yet only after the server has changed', async () => {
   const { tablet, phone } = await createDevicePair(getServer());
   const { id } = await createTestPhoto(tablet);
   interceptOnce(`PUT /media/${id} 0`, cutConnection);

@@ -20,7 +20,6 @@ const APPEARANCES = {
   pro: { className: 'bg-pro', tone: 'white' },
   proTinted: { className: 'bg-pro-tint', tone: 'pro' },
   destructive: { className: 'bg-destructive', tone: 'white' },
-  destructiveTinted: { className: 'bg-destructive-tint', tone: 'destructive' },
 } satisfies Record<string, ButtonAppearance>;
 
 export type ButtonVariant = keyof typeof APPEARANCES;

@@ -28,7 +28,7 @@ import { DividerGrip } from './DividerGrip';
 import { getClipContentStyle, getClipStyle, type PaneStyles } from './paneStyles';
 import type { ComparisonControls } from './useComparisonControls';
 
-/** A narrower pane has no room for the interval beside a second caption. */
+/** A narrower pane cannot fit the interval beside a second caption. */
 const MIN_DETAILED_PANE_WIDTH = 440;
 
 interface LiveComparisonProps {

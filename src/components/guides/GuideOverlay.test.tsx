@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
+
 import { FACE_OVAL } from './faceOutlines';
 import { GuideOverlay } from './GuideOverlay';
 import { OUTLINES } from './outlines';

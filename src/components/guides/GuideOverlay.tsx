@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+
 import type { OutlineName } from '../../models/builtInSeries';
 import { fitSize, type Size } from '../../models/geometry';
 import type { Guide } from '../../models/media';

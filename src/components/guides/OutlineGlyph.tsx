@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+
 import type { OutlineName } from '../../models/builtInSeries';
 import { OUTLINE_BOUNDS } from './outlinePaths';
 import { OUTLINES } from './outlines';

@@ -19,7 +19,7 @@ interface MagnifierProps {
   children: ReactNode;
 }
 
-/** Above the finger, or beside it where the parent has no room above. */
+/** Above the finger, or beside it where the parent has no space above. */
 function getLoupeCenter(point: Point, size: Size): Point {
   'worklet';
   const y = Math.max(point.y - FINGER_CLEARANCE, RADIUS);

@@ -13,7 +13,7 @@ interface MenuPosition {
   maxHeight: number;
 }
 
-/** Places a menu on the side of `anchor` that has more room, inside the safe area. */
+/** Places a menu on the side of `anchor` that has more space, inside the safe area. */
 export function getMenuPosition(
   anchor: LayoutRectangle,
   window: { width: number; height: number },

@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, gte, ne, or, sql, type SQL } from 'drizzle-orm';
+
 import type { PatientFields } from '../../models/patient';
 import {
   getPatientKeys,

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+
 import { RECOVERED_PATIENT_NAME } from '../../models/patient';
 import { getPatientKeys, type PatientKeys } from '../../models/patientList';
 import { IS_VISIT_SHOWN, isInList, isPurged } from '../conditions';

@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, not, or, sql } from 'drizzle-orm';
+
 import type { MediaItem } from '../../models/records';
 import { isInList } from '../conditions';
 import type { Queryable, Transaction } from '../database';

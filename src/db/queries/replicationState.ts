@@ -21,7 +21,7 @@ export async function updateReplicationState(
   await transaction.update(syncState).set(changes);
 }
 
-/** Forgets what the server has and queues every row, tombstone and upload. */
+/** Resets the replication state and queues every row, tombstone and upload. */
 export async function resetReplication(transaction: Transaction): Promise<void> {
   await updateReplicationState(transaction, {
     cursor: null,

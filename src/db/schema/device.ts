@@ -8,7 +8,7 @@ export const settings = sqliteTable('settings', {
 
 /**
  * Files that no row references. A `purged` file is deleted right after the purge commits. An
- * `unindexed` file is being saved; it is deleted only if that save fails or the app dies first.
+ * `unindexed` file is being saved; it is deleted only if that save fails or the app is terminated first.
  */
 export const orphanFiles = sqliteTable('orphan_files', {
   path: text().primaryKey(),

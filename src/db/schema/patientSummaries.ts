@@ -1,5 +1,6 @@
 /** A device-local index of the Patients list, derived from the synced tables. */
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import type { RotationDegrees } from '../../models/geometry';
 
 /** Triggers add a patient here when one of the rows behind its summary changes. */

@@ -173,7 +173,7 @@ describe('availability', () => {
     expect(await camera.getPermission('camera')).toBe(expectedStatus);
   });
 
-  it('asks for the microphone on its own', async () => {
+  it('requests the microphone permission separately', async () => {
     (ExpoCamera.requestMicrophonePermissionsAsync as jest.Mock).mockResolvedValue({
       status: 'granted',
     });

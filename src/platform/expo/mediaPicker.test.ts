@@ -15,7 +15,7 @@ const picker = createMediaPicker(createNativeFilesStub(), runPromptUntracked);
 
 beforeEach(() => (launchImageLibraryAsync as jest.Mock).mockReset().mockResolvedValue(SELECTION));
 
-it('asks for a limited number of original photos and videos', async () => {
+it('requests a limited number of original photos and videos', async () => {
   await picker.pickMedia(7);
 
   expect(launchImageLibraryAsync).toHaveBeenCalledWith({

@@ -48,7 +48,7 @@ it('exchanges the code with its PKCE verifier', async () => {
   );
 });
 
-it('asks for the email address that names the account in Settings', async () => {
+it('requests the email address that names the account in Settings', async () => {
   await signIn();
 
   expect(AuthRequest).toHaveBeenCalledWith(

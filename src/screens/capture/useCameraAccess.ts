@@ -8,11 +8,11 @@ export interface CameraAccess {
   permission: PermissionStatus;
   error: unknown;
   reportFailure: (error: unknown) => void;
-  /** Clears `error`, and asks for the permission where the system still allows that. */
+  /** Clears `error`, and requests the permission where the system still allows that. */
   requestAccess: () => Promise<void>;
 }
 
-/** Asks for the camera on first use, and checks again on every return from the system's settings. */
+/** Requests the camera permission on first use, and checks again on every return from the system's settings. */
 export function useCameraAccess(): CameraAccess {
   const { camera, lifecycle } = usePlatform();
   const [permission, setPermission] = useState<PermissionStatus>('undetermined');

@@ -17,7 +17,7 @@ interface SignaturePadProps {
   onAddStroke: (stroke: Point[]) => void;
 }
 
-/** The stroke in progress lives on the UI thread; React sees it once, when the finger lifts. */
+/** The stroke in progress is held on the UI thread; React receives it once, when the finger lifts. */
 export function SignaturePad({ signature, onAddStroke }: SignaturePadProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const stroke = useSharedValue<Point[]>([]);

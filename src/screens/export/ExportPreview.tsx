@@ -13,7 +13,7 @@ import { ExportPicture } from './ExportPicture';
 
 const PREVIEW_HEIGHT = 224;
 
-/** Leaves room for a header of two lines. */
+/** Leaves space for a header of two lines. */
 const PICTURE_HEIGHT = 196;
 
 const VIDEO_BOUNDS = { width: 280, height: PICTURE_HEIGHT };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+
 import type { PatientProfile } from '../../models/patient';
 import type { TimelineVisit } from '../../models/timeline';
 import { PatientRecordSheet } from '../export/PatientRecordSheet';
 import { ImportSheet } from '../import/ImportSheet';
-import { PatientFormSheet } from '../patients/PatientFormSheet';
+import { PatientFormSheet } from '../shared/PatientFormSheet';
 import { VisitFormSheet } from './VisitFormSheet';
 
 export type DetailSheet =

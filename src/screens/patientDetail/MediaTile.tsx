@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Touchable } from '../../components/buttons/Touchable';
 import { Badge } from '../../components/feedback/Badge';
 import { Icon } from '../../components/icons/Icon';

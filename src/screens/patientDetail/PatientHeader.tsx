@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
 import { IconButton } from '../../components/buttons/IconButton';
 import { Avatar } from '../../components/lists/Avatar';
 import { Text } from '../../components/text/Text';

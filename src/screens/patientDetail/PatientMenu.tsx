@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
 import { IconButton } from '../../components/buttons/IconButton';
 import { Menu, type MenuItem } from '../../components/overlays/Menu';
 import type { PatientProfile } from '../../models/patient';

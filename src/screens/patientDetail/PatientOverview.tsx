@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Touchable } from '../../components/buttons/Touchable';
 import { Banner } from '../../components/feedback/Banner';
 import { Icon } from '../../components/icons/Icon';

@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+
 import { Button } from '../../components/buttons/Button';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { useAction } from '../../hooks/useAction';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Toolbar, ToolbarDivider, ToolbarItem } from '../../components/buttons/Toolbar';
 import { Menu, type MenuItem } from '../../components/overlays/Menu';
 import { Text } from '../../components/text/Text';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Chip } from '../../components/buttons/Chip';
 import { Menu } from '../../components/overlays/Menu';
 import { useTags } from '../../hooks/useTags';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
+
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { Sheet } from '../../components/overlays/Sheet';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';

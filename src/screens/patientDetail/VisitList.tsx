@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useMemo, type ReactElement } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useTagNames } from '../../hooks/useTags';
 import type { CalendarDate } from '../../models/dates';
 import type { PatientProfile } from '../../models/patient';

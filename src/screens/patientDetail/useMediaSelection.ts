@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import type { MediaPreview } from '../../models/records';
 import type { TimelineVisit } from '../../models/timeline';
 

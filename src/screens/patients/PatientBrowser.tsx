@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { AppMark } from '../../components/brand/AppMark';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
 import { useLayout } from '../../theme/useLayout';
 import { PatientDetail } from '../patientDetail/PatientDetail';
-import { PatientFormSheet } from './PatientFormSheet';
+import { PatientFormSheet } from '../shared/PatientFormSheet';
 import { PatientSidebar } from './PatientSidebar';
 
 function WelcomePane(): ReactElement {

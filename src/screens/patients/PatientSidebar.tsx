@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchField } from '../../components/inputs/SearchField';

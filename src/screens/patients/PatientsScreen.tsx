@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../theme/useLayout';
 import { PatientBrowser } from './PatientBrowser';

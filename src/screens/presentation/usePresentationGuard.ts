@@ -15,7 +15,7 @@ interface PresentationGuard {
   retryStart: () => void;
 }
 
-/** Keeps the patient on this screen: every way of leaving it asks for the device's owner. */
+/** Keeps the patient on this screen: every way of leaving it requires authentication. */
 export function usePresentationGuard(): PresentationGuard {
   const context = useServices();
   const navigation = useNavigation();

@@ -39,7 +39,7 @@ export function getChartLayout(points: ProgressPoint[], plot: Rectangle): ChartL
   };
 }
 
-/** Returns the points that have room for a label of `labelWidth`, always including the last. */
+/** Returns the points that have space for a label of `labelWidth`, always including the last. */
 export function selectLabeledPoints(points: PlottedPoint[], labelWidth: number): PlottedPoint[] {
   const last = points.at(-1);
   if (!last) return [];

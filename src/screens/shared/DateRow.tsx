@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { FieldError } from '../../components/inputs/FieldError';
 import { Text } from '../../components/text/Text';
 import { useToday } from '../../hooks/useToday';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { SearchField } from '../../components/inputs/SearchField';
 import { Sheet } from '../../components/overlays/Sheet';
 import { PatientList } from './patientList/PatientList';

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { ListGroup } from '../../components/lists/ListGroup';

@@ -20,7 +20,7 @@ import { getComparedPhotos } from './comparisons';
 const ESTIMATION_EDGE_LENGTH = 256;
 const BYTES_PER_PIXEL = 4;
 
-/** Estimates share the JavaScript thread, so running them in turn delivers the first one sooner. */
+/** Estimates share the JavaScript thread, so running them sequentially delivers the first one sooner. */
 const estimationMutex = new Mutex();
 
 function rotateClockwise({ width, height, data }: RgbaImage): RgbaImage {

@@ -50,7 +50,7 @@ it('files the items of a purged visit under a recovered visit', async () => {
   ]);
 });
 
-it('cuts the head of a long timeline at 40 items, and still knows the first visit', async () => {
+it('limits the head of a long timeline to 40 items, and still returns the first visit', async () => {
   const context = await createTestContext();
   const patientId = await createTestPatient(context);
   await createVisit(context, patientId, { date: '2019-01-01' });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { useMeasuredSize } from '../../../components/media/useMeasuredSize';
 import { Text } from '../../../components/text/Text';
 import { clampValue } from '../../../models/geometry';

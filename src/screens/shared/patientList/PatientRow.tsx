@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Avatar } from '../../../components/lists/Avatar';

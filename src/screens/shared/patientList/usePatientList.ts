@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+
 import { usePatientListWindow } from '../../../hooks/usePatients';
 import {
   getWindowOffset,

@@ -15,7 +15,7 @@ import {
   type PatientInput,
   type PatientProfile,
 } from '../../models/patient';
-import { DateRow } from '../shared/DateRow';
+import { DateRow } from './DateRow';
 
 /** Where the picker starts: few turns of the year wheel from most adults. */
 const INITIAL_DOB = '1980-01-01';
