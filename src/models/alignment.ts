@@ -87,11 +87,6 @@ export function computeAlignment(
   return { transform: createTransform(scale, getAngle(a) - getAngle(b), b[0], a[0]), alignPoints };
 }
 
-export function clampToPhoto(photo: Size, point: Point): Point {
-  'worklet';
-  return { x: clampValue(point.x, 0, photo.width), y: clampValue(point.y, 0, photo.height) };
-}
-
 /** Returns two pairs of points that `transform` maps onto each other, where the photos overlap. */
 export function suggestAlignPoints(
   photos: Pair<PhotoGeometry>,

@@ -30,6 +30,11 @@ export function clampValue(value: number, minimum: number, maximum: number): num
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+export function clampPoint({ x, y }: Point, bounds: Size): Point {
+  'worklet';
+  return { x: clampValue(x, 0, bounds.width), y: clampValue(y, 0, bounds.height) };
+}
+
 /** Returns the largest size with the aspect ratio of `content` that fits inside `bounds`. */
 export function fitSize(content: Size, bounds: Size): Size {
   'worklet';

@@ -1,6 +1,13 @@
 /** What a drag does to a layer. Points are pixels of the stored file. */
 import { isTraced, type AnnotationLayer } from './annotation';
-import { clampValue, getBoundingBox, getDistance, type Point, type Size } from './geometry';
+import {
+  clampPoint,
+  clampValue,
+  getBoundingBox,
+  getDistance,
+  type Point,
+  type Size,
+} from './geometry';
 import { simplifyPolyline } from './polyline';
 
 /** In screen points. */
@@ -19,11 +26,6 @@ export function extendTrace(trace: Point[], point: Point): Point[] {
   const retainedPoints =
     trace.length < MAX_TRACE_LENGTH ? trace : trace.filter((_, index) => index % 2 === 0);
   return [...retainedPoints, point];
-}
-
-function clampPoint({ x, y }: Point, bounds: Size): Point {
-  'worklet';
-  return { x: clampValue(x, 0, bounds.width), y: clampValue(y, 0, bounds.height) };
 }
 
 /** Returns the dragged layer after the finger has followed `trace`. Its points stay on the photo. */

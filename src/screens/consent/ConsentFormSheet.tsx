@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
@@ -29,7 +29,7 @@ import type { Point } from '../../models/geometry';
 import type { PatientProfile } from '../../models/patient';
 import { recordConsent } from '../../services/consent/consent';
 import { showToast } from '../../stores/toastStore';
-import { DateRow } from '../shared/DateRow';
+import { FormDateRow } from '../shared/FormDateRow';
 import { SignaturePad } from './SignaturePad';
 
 const SCOPE_OPTIONS = CONSENT_SCOPES.map((value) => ({ value, label: SCOPE_LABELS[value] }));
@@ -125,18 +125,7 @@ function ConsentForm({
         <Menu label="Relationship" items={relationshipItems}>
           {(openMenu) => <ListRow title="Relationship" value={relationship} onPress={openMenu} />}
         </Menu>
-        <Controller
-          control={control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateRow
-              label="Date"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDateRow control={control} name="date" label="Date" />
       </ListGroup>
       <View className="rounded-card bg-card">
         <View className="-mb-3 flex-row items-center justify-between pl-4">

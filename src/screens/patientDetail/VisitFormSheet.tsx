@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { ListGroup } from '../../components/lists/ListGroup';
@@ -9,7 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { useSaveVisit } from '../../hooks/useVisits';
 import type { TimelineVisit } from '../../models/timeline';
 import { createVisitSchema, type VisitFields, type VisitInput } from '../../models/visit';
-import { DateRow } from '../shared/DateRow';
+import { FormDateRow } from '../shared/FormDateRow';
 
 interface VisitFormSheetProps {
   patientId: string;
@@ -47,18 +46,7 @@ export function VisitFormSheet({
       onClose={cancelForm}
     >
       <ListGroup>
-        <Controller
-          control={form.control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateRow
-              label="Date"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDateRow control={form.control} name="date" label="Date" />
         <FormTextField
           control={form.control}
           name="note"

@@ -1,14 +1,9 @@
 import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import {
-  clampToPhoto,
-  computeAlignment,
-  resolveTransform,
-  suggestAlignPoints,
-} from '../../../models/alignment';
+import { computeAlignment, resolveTransform, suggestAlignPoints } from '../../../models/alignment';
 import type { Alignment, AlignPoints, Pair, Side } from '../../../models/comparison';
-import type { Point } from '../../../models/geometry';
+import { clampPoint, type Point } from '../../../models/geometry';
 import { convertToRadians, transformPoint, type PhotoGeometry } from '../../../models/transform';
 import { showToast } from '../../../stores/toastStore';
 
@@ -62,7 +57,7 @@ export function useAlignSession(
 
   function dragPoint(id: PointId, point: Point): void {
     'worklet';
-    const points = replacePoint(livePoints.get(), id, clampToPhoto(photos[id.side], point));
+    const points = replacePoint(livePoints.get(), id, clampPoint(point, photos[id.side]));
     livePoints.set(points);
     liveAlignment.set(computeAlignment(photos, points) ?? liveAlignment.get());
   }
@@ -82,7 +77,7 @@ export function useAlignSession(
       { scale, rotation: -convertToRadians(photo.rotationDegrees), tx, ty },
       direction,
     );
-    commitPoints(replacePoint(points, id, clampToPhoto(photo, point)));
+    commitPoints(replacePoint(points, id, clampPoint(point, photo)));
   }
 
   return {
