@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   isDisabled?: boolean;
+  /** Pass true inside a row: on a device, segments that grow would take the whole row. */
+  fitsContent?: boolean;
   className?: string;
 }
 
@@ -22,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isDisabled,
+  fitsContent = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             haptic="selection"
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className="shrink grow py-1.5"
+            className={clsx('shrink py-1.5', !fitsContent && 'grow')}
           >
             <View
               className={clsx(

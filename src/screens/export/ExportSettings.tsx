@@ -82,6 +82,7 @@ export function DrawingSettings({
           <Text>Format</Text>
           <SegmentedControl
             label="Format"
+            fitsContent
             options={formats.map((value) => ({ value, label: value.toUpperCase() }))}
             value={options.format}
             isDisabled={isDisabled}

@@ -43,6 +43,7 @@ export function ReviewSummary({
         </View>
         <SegmentedControl
           label="Layout"
+          fitsContent={isTablet}
           options={MODE_OPTIONS}
           value={mode}
           isDisabled={isDisabled}

@@ -42,13 +42,18 @@ function RepeatVisitButton({
   visit: TimelineVisit;
 }): ReactElement {
   const navigation = useNavigation();
+  const { isTablet } = useLayout();
   const description = `${formatCount(countPhotos(visit), 'photo')} from ${formatDate(visit.date)}`;
   return (
     <Touchable
       aria-label="Repeat visit"
       accessibilityHint={`Retakes the ${description}`}
       onPress={() => navigation.navigate('Capture', { patientId, repeatVisitId: visit.id })}
-      className="min-h-11 grow flex-row items-center gap-2.5 rounded-card bg-capture-tint px-4 py-2"
+      className={clsx(
+        'min-h-11 flex-row items-center gap-2.5 rounded-card bg-capture-tint px-4 py-2',
+        // With `grow`, a device measures the button at full width and wraps the consent chip.
+        isTablet && 'min-w-[340px] flex-1',
+      )}
     >
       <Icon name="repeat" size={20} tone="capture" />
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">

@@ -102,7 +102,13 @@ export function PatientRecord({
         )}
       >
         {!patient.isRecovered && (
-          <SegmentedControl label="Show" options={TABS} value={tab} onChange={showTab} />
+          <SegmentedControl
+            label="Show"
+            fitsContent={isTablet}
+            options={TABS}
+            value={tab}
+            onChange={showTab}
+          />
         )}
         {tab === 'visits' && hasItems && (
           <View className="shrink flex-row flex-wrap gap-x-2">

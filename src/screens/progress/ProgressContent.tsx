@@ -75,6 +75,7 @@ export function ProgressContent({ patientId, groups }: ProgressContentProps): Re
         </Menu>
         <SegmentedControl
           label="Measurement"
+          fitsContent
           options={KIND_OPTIONS}
           value={kind}
           onChange={setChosenKind}
