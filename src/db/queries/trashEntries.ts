@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { getCaptureDate } from '../../models/dates';
 import type { TrashEntry } from '../../models/trash';
@@ -36,20 +36,34 @@ function isListedSeparately(
   return sql`(${table.deletionBatchId} is not ${container.deletionBatchId} or ${isContainerShown})`;
 }
 
-async function selectPatientEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
+async function selectPatientEntries(
+  queryable: Queryable,
+  limit: number,
+  startTime: number,
+): Promise<TrashEntry[]> {
   const rows = await queryable
     .select({
       ...getCommonColumns(patients),
       itemCount: countItemsInBatch(patients, mediaItems.patientId),
     })
     .from(patients)
-    .where(and(isNotNull(patients.deletedAt), not(IS_PATIENT_SHOWN)))
+    .where(
+      and(
+        isNotNull(patients.deletedAt),
+        gte(patients.retentionStartedAt, startTime),
+        not(IS_PATIENT_SHOWN),
+      ),
+    )
     .orderBy(desc(patients.retentionStartedAt))
     .limit(limit);
   return rows.map((row) => ({ ...row, type: 'patient', date: null, item: null }));
 }
 
-async function selectVisitEntries(queryable: Queryable, limit: number): Promise<TrashEntry[]> {
+async function selectVisitEntries(
+  queryable: Queryable,
+  limit: number,
+  startTime: number,
+): Promise<TrashEntry[]> {
   const rows = await queryable
     .select({
       ...getCommonColumns(visits),
@@ -61,6 +75,7 @@ async function selectVisitEntries(queryable: Queryable, limit: number): Promise<
     .where(
       and(
         isNotNull(visits.deletedAt),
+        gte(visits.retentionStartedAt, startTime),
         not(IS_VISIT_SHOWN),
         isListedSeparately(visits, patients, IS_PATIENT_SHOWN),
       ),
@@ -106,13 +121,12 @@ export async function selectTrashEntries(
   queryable: Queryable,
   limit: number,
 ): Promise<TrashEntry[]> {
-  const entries = await Promise.all([
-    selectPatientEntries(queryable, limit),
-    selectVisitEntries(queryable, limit),
-    selectItemEntries(queryable, limit),
-  ]);
-  return entries
-    .flat()
+  const itemEntries = await selectItemEntries(queryable, limit);
+  // When items fill the page, nothing that was deleted before the last of them can be on it.
+  const startTime = itemEntries[limit - 1]?.retentionStartedAt ?? 0;
+  const patientEntries = await selectPatientEntries(queryable, limit, startTime);
+  const visitEntries = await selectVisitEntries(queryable, limit, startTime);
+  return [...patientEntries, ...visitEntries, ...itemEntries]
     .sort((left, right) => right.retentionStartedAt - left.retentionStartedAt)
     .slice(0, limit);
 }

@@ -187,3 +187,22 @@ it('lists the thumbnail of a patient who does not hide them', async () => {
     { item: { thumbUri: photo.thumbUri } },
   ]);
 });
+
+it('lists only the most recently deleted entries up to the limit, whatever their type', async () => {
+  const context = await createTestContext();
+  const earlierPatientId = await createTestPatient(context);
+  const laterPatientId = await createTestPatient(context);
+  const [earlierPhoto, laterPhoto] = await createTestPhotos(context, 2);
+  const targets = [
+    { type: 'patient', id: earlierPatientId },
+    createItemTarget(earlierPhoto),
+    { type: 'patient', id: laterPatientId },
+    createItemTarget(laterPhoto),
+  ];
+  for (const target of targets) {
+    context.platform.clock.setTime(context.platform.clock.getTime() + 1000);
+    await moveToTrash(context, [target]);
+  }
+
+  expect(await listTrashEntries(context, 2)).toMatchObject([targets[3], targets[2]]);
+});
