@@ -201,3 +201,15 @@ it('keeps a shot whose visit is purged before it is saved', async () => {
     { isRecovered: true, items: [{ kind: 'photo' }] },
   ]);
 });
+
+it('saves the next shot before the thumbnail of the previous one is made', async () => {
+  const { context, patientId, createShot, queue } = await setUpQueue();
+
+  const timeline = await context.thumbnailMutex.runExclusive(async () => {
+    await queue.addShot(await createShot());
+    await queue.addShot(await createShot());
+    return getTimeline(context, patientId);
+  });
+
+  expect(timeline).toMatchObject([{ items: [{ thumbUri: null }, { thumbUri: null }] }]);
+});
