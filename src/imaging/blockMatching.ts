@@ -34,6 +34,13 @@ export interface BlockSettings {
   blockSize: number;
   /** Largest shift in pixels, at most `MAP_MARGIN`. */
   radius: number;
+  /** Moves the block grid by half a block along these axes. */
+  stagger?: Stagger;
+}
+
+export interface Stagger {
+  x: boolean;
+  y: boolean;
 }
 
 /** Padding around A, so that blocks at its edges can be shifted too. */
@@ -98,8 +105,12 @@ function findPeak(
 }
 
 /** Returns the starts of as many blocks as fit on `mapLength` pixels with room for their shifts. */
-function listBlockStarts(mapLength: number, { blockSize, radius }: BlockSettings): number[] {
-  const blockCount = Math.floor((mapLength - 2 * radius) / blockSize);
+function listBlockStarts(
+  mapLength: number,
+  { blockSize, radius }: BlockSettings,
+  isStaggered = false,
+): number[] {
+  const blockCount = Math.floor((mapLength - 2 * radius) / blockSize) - (isStaggered ? 1 : 0);
   const firstStart = Math.floor((mapLength - blockCount * blockSize) / 2);
   return Array.from({ length: blockCount }, (_, index) => firstStart + index * blockSize);
 }
@@ -137,7 +148,7 @@ export function* matchBlocks(
   transform: SimilarityTransform,
   settings: BlockSettings,
 ): Task<BlockMatch[]> {
-  const { resolution, blockSize, radius } = settings;
+  const { resolution, blockSize, radius, stagger } = settings;
   const bandA = selectBand(a, resolution / Math.min(1, transform.scale));
   yield;
   const map = getSignMap(bandA);
@@ -145,11 +156,11 @@ export function* matchBlocks(
   const bandB = selectBand(b, map.pixelsPerUnit * transform.scale);
   const inverse = invertTransform(transform);
   const shifts = listShifts(radius, map.width);
-  const lefts = listBlockStarts(map.width, settings);
+  const lefts = listBlockStarts(map.width, settings, stagger?.x);
   const halfBlock = (blockSize - 1) / 2;
 
   const matches: BlockMatch[] = [];
-  for (const [row, top] of listBlockStarts(map.height, settings).entries()) {
+  for (const [row, top] of listBlockStarts(map.height, settings, stagger?.y).entries()) {
     yield;
     for (const [column, left] of lefts.entries()) {
       const from = transformPoint(inverse, normalizePoint(map, left + halfBlock, top + halfBlock));

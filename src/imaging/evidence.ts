@@ -3,12 +3,12 @@
  * neighbors moved the same way: skin deforms smoothly, while chance peaks and the features of two
  * different faces scatter.
  */
-import type { Point } from '../models/geometry';
+import type { Point, SimilarityTransform } from '../models/geometry';
 import type { BlockMatch } from './blockMatching';
 import type { RefinedCandidate } from './refinement';
 import { computeAgreement, computeResidual, MAX_DISTINCTNESS } from './refinement';
 import type { Vote } from './votes';
-import { findStrongestCluster, sumVotes, sumVotesOutside } from './votes';
+import { findStrongestCluster, isWithinRadius, sumVotes } from './votes';
 
 export interface Evidence {
   total: number;
@@ -16,6 +16,8 @@ export interface Evidence {
   clusterCenter: Point;
   /** The part of `total` beyond `LESION_RADIUS` from `clusterCenter`. */
   surrounding: number;
+  /** The share of all blocks that lie there, whether they match or not. */
+  surroundingShare: number;
 }
 
 /** A large lesion with the rim of skin that moves with it, in normalized units. */
@@ -27,11 +29,12 @@ const NEIGHBOR_TOLERANCE = 0.008;
 /** Agreeing neighbors, of eight, that give a block its full weight. */
 const FULL_NEIGHBOR_COUNT = 4;
 
-/** Weights each block by `getStrength` and its neighbors. Chance sums do not grow with the block count. */
-export function collectVotes(
-  { matches, transform }: RefinedCandidate,
-  getStrength: (match: BlockMatch) => number,
-): Vote[] {
+/** Returns, for each of `matches`, how many of its eight neighbors moved the same way within `tolerance`. */
+export function countAgreeingNeighbors(
+  matches: BlockMatch[],
+  transform: SimilarityTransform,
+  tolerance: number,
+): number[] {
   const residuals: Point[][] = [];
   for (const match of matches) {
     (residuals[match.row] ??= [])[match.column] = computeResidual(match, transform);
@@ -43,26 +46,34 @@ export function collectVotes(
       for (let column = match.column - 1; column <= match.column + 1; column++) {
         const other = residuals[row]?.[column];
         if (!other || other === own) continue;
-        neighborCount += computeAgreement(other.x - own.x, other.y - own.y, NEIGHBOR_TOLERANCE);
+        neighborCount += computeAgreement(other.x - own.x, other.y - own.y, tolerance);
       }
     }
-    const coherence = Math.min(1, neighborCount / FULL_NEIGHBOR_COUNT);
-    return {
-      position: match.to,
-      weight: (coherence * getStrength(match)) / Math.sqrt(matches.length),
-    };
+    return neighborCount;
+  });
+}
+
+/** The weights are scaled so that a chance sum does not grow with the block count. */
+function collectVotes({ matches, transform }: RefinedCandidate): Vote[] {
+  const neighborCounts = countAgreeingNeighbors(matches, transform, NEIGHBOR_TOLERANCE);
+  return matches.map(({ to, distinctness }, index) => {
+    const coherence = Math.min(1, neighborCounts[index]! / FULL_NEIGHBOR_COUNT);
+    const strength = Math.min(distinctness, MAX_DISTINCTNESS);
+    return { position: to, weight: (coherence * strength) / Math.sqrt(matches.length) };
   });
 }
 
 /** `lesionCenter` replaces the candidate's own strongest cluster, to compare two candidates alike. */
 export function measureEvidence(candidate: RefinedCandidate, lesionCenter?: Point): Evidence {
-  const votes = collectVotes(candidate, ({ distinctness }) =>
-    Math.min(distinctness, MAX_DISTINCTNESS),
-  );
+  const votes = collectVotes(candidate);
   const clusterCenter = lesionCenter ?? findStrongestCluster(votes).position;
+  const surroundingVotes = votes.filter(
+    ({ position }) => !isWithinRadius(position, clusterCenter, LESION_RADIUS),
+  );
   return {
     total: sumVotes(votes),
     clusterCenter,
-    surrounding: sumVotesOutside(votes, clusterCenter, LESION_RADIUS),
+    surrounding: sumVotes(surroundingVotes),
+    surroundingShare: surroundingVotes.length / votes.length,
   };
 }

@@ -1,7 +1,7 @@
 import type { Point, SimilarityTransform } from '../models/geometry';
 import { createTransform } from '../models/transform';
 
-interface Correspondence {
+export interface Correspondence {
   from: Point;
   to: Point;
   weight: number;

@@ -54,3 +54,15 @@ it('refuses a large enlargement that only the lesion supports', async () => {
 
   expect(transform).toBeNull();
 });
+
+it('keeps a large change of scale when B is a close-up without surroundings', async () => {
+  const closeUp = { ...IDENTITY_TRANSFORM, scale: 54 / 90 };
+
+  const transform = await checkTransform(
+    addLesion(skin, 54),
+    addLesion(createSkin('other'), 90),
+    closeUp,
+  );
+
+  expect(transform).toEqual(closeUp);
+});

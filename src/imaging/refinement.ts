@@ -9,7 +9,7 @@ import type { Candidate } from './search';
 import { fitSimilarity } from './fitSimilarity';
 import { findStrongestCluster, isWithinRadius, sumVotes } from './votes';
 
-export interface Stage extends BlockSettings {
+interface Stage extends BlockSettings {
   /** Residual in normalized units at which a block counts half. */
   tolerance: number;
 }
@@ -22,18 +22,29 @@ type MatchFilter = (match: BlockMatch) => boolean;
 
 export const FINAL_STAGE: Stage = { resolution: 111, blockSize: 16, radius: 4, tolerance: 0.014 };
 
+const COARSE_STAGE: Stage = { resolution: 55, blockSize: 16, radius: 3, tolerance: 0.025 };
+const MEDIUM_STAGE: Stage = { resolution: 78, blockSize: 16, radius: 3, tolerance: 0.018 };
+
 /** Each stage refines the best candidates of the one before, half an octave finer. */
-const STAGES = [
-  { candidateCount: 24, resolution: 55, blockSize: 16, radius: 3, tolerance: 0.025 },
-  { candidateCount: 8, resolution: 78, blockSize: 16, radius: 3, tolerance: 0.018 },
-  { candidateCount: 3, ...FINAL_STAGE },
+export type Schedule = { stage: Stage; candidateCount: number }[];
+
+export const COARSE_SCHEDULE: Schedule = [
+  { stage: COARSE_STAGE, candidateCount: 24 },
+  { stage: MEDIUM_STAGE, candidateCount: 8 },
+  { stage: FINAL_STAGE, candidateCount: 3 },
+];
+
+/** For candidates that were found by fine texture, which the coarse stage would lose. */
+export const FINE_SCHEDULE: Schedule = [
+  { stage: MEDIUM_STAGE, candidateCount: 16 },
+  { stage: FINAL_STAGE, candidateCount: 8 },
 ];
 
 /** The fit starts lenient, so that blocks far from the initial transform can still attract it. */
 const TOLERANCE_FACTORS = [2, 1.5, 1];
 
 /** Two blocks always fit a similarity transform, so they prove nothing. */
-const MIN_MATCH_COUNT = 4;
+export const MIN_MATCH_COUNT = 4;
 
 /** The strongest cluster may be a lesion that changed size, so its votes count less in a ranking. */
 const CLUSTER_WEIGHT = 0.3;
@@ -143,11 +154,12 @@ function selectDistinct(candidates: Candidate[], count: number, distance: number
 export function* refineCandidates(
   pyramids: PyramidPair,
   candidates: Candidate[],
+  schedule: Schedule,
   isUsable?: MatchFilter,
 ): Task<RefinedCandidate | undefined> {
   let refined: RefinedCandidate[] = candidates.map((candidate) => ({ ...candidate, matches: [] }));
-  for (const stage of STAGES) {
-    const selected = selectDistinct(refined, stage.candidateCount, 2 * stage.tolerance);
+  for (const { stage, candidateCount } of schedule) {
+    const selected = selectDistinct(refined, candidateCount, 2 * stage.tolerance);
     refined = [];
     for (const { transform } of selected) {
       refined.push(yield* refineTransform(pyramids, transform, stage, isUsable));

@@ -1,59 +1,136 @@
 import type { SimilarityTransform } from '../models/geometry';
 import { clampValue } from '../models/geometry';
-import type { BlockMatch } from './blockMatching';
-import { collectVotes } from './evidence';
+import type { BlockMatch, BlockSettings, Stagger } from './blockMatching';
+import { matchBlocks } from './blockMatching';
+import { countAgreeingNeighbors } from './evidence';
+import type { Correspondence } from './fitSimilarity';
+import { fitSimilarity } from './fitSimilarity';
 import type { PyramidPair } from './pyramid';
-import type { Stage } from './refinement';
-import { refineTransform } from './refinement';
+import { selectBand } from './pyramid';
+import {
+  computeAgreement,
+  computeResidual,
+  FINAL_STAGE,
+  MIN_MATCH_COUNT,
+  refineTransform,
+} from './refinement';
 import type { Task } from './scheduler';
-import { sumVotes, sumVotesOutside } from './votes';
+import { isWithinRadius } from './votes';
 
-/** Large, coarse blocks recognize smooth skin whose fine texture is blurred or has changed. */
-const PERIPHERY_STAGE: Stage = { resolution: 111, blockSize: 24, radius: 4, tolerance: 0.014 };
+export interface Verification {
+  transform: SimilarityTransform;
+  confidence: number;
+}
 
-/** Small, fine blocks tell one person's face from another's in the same pose. */
-const DETAIL_STAGE: Stage = { resolution: 222, blockSize: 24, radius: 6, tolerance: 0.014 };
+interface Level extends BlockSettings {
+  computeStrength: (match: BlockMatch) => number;
+}
 
-/** A second grid of fine blocks. The mean of two grids varies less by chance than either. */
-const SECOND_DETAIL_STAGE: Stage = { resolution: 157, blockSize: 16, radius: 4, tolerance: 0.014 };
+/** What the best transform of an unrelated pair often reaches. */
+export const CHANCE_CONFIDENCE = 0.35;
+
+/** Unrelated pairs, including different faces in one pose, reach about 0.7. */
+export const MIN_CONFIDENCE = 0.9;
+
+/** Needs neither a further block grid nor a further search. */
+export const DECISIVE_CONFIDENCE = 1.6;
+
+/** Coarse blocks recognize smooth skin. Fine blocks also tell one face from another in the same pose. */
+const LEVELS: Level[] = [
+  { resolution: 111, blockSize: 16, radius: 4, computeStrength: computePeripheryStrength },
+  {
+    resolution: 157,
+    blockSize: 16,
+    radius: 5,
+    computeStrength: (match) => computePeripheryStrength(match) + computeDetailStrength(match),
+  },
+];
+
+/** These give the two strengths about the same chance level. */
+const PERIPHERY_WEIGHT = 3.5;
+const DETAIL_WEIGHT = 1.4;
+
+/** The mean of four block grids varies less by chance than one grid does. */
+const STAGGERS: Stagger[] = [
+  { x: false, y: false },
+  { x: true, y: true },
+  { x: false, y: true },
+  { x: true, y: false },
+];
 
 /** Any two faces, and any two round lesions, resemble each other within this radius of the center. */
 const CENTER_RADIUS = 0.3;
 
-/** Brings the periphery's chance level to that of the detail. */
-const PERIPHERY_WEIGHT = 4;
+/** Difference in residual at which two neighbors agree by half. In pixels, so that chance does not vary with the level. */
+const NEIGHBOR_TOLERANCE_PIXELS = 1.5;
 
-/** The faces of different people reach 0.85. */
-const MIN_CONFIDENCE = 1;
+/** A block's weight rises from 0 to 1 between these counts of agreeing neighbors. */
+const CHANCE_NEIGHBOR_COUNT = 0.7;
+const FULL_NEIGHBOR_COUNT = 3.7;
+
+/** Residual, in normalized units, at which a block counts half. Soft tissue and perspective explain less. */
+const RESIDUAL_TOLERANCE = 0.02;
 
 /** Distinctness relative to the peak's height, so that faint skin counts as much as a sharp outline. */
-function computePeripheryStrength({ distinctness, zScore }: BlockMatch): number {
+function computePeripheryStrength({ to, distinctness, zScore }: BlockMatch): number {
+  if (isWithinRadius(to, { x: 0, y: 0 }, CENTER_RADIUS)) return 0;
   const chancePeakHeight = 3;
-  return Math.min(distinctness / Math.max(zScore, chancePeakHeight), 0.5);
+  return PERIPHERY_WEIGHT * Math.min(distinctness / Math.max(zScore, chancePeakHeight), 0.5);
 }
 
-/** Distinctness beyond the 1 that chance gives, capped so that no single block decides. */
-function computeDetailStrength({ distinctness }: BlockMatch): number {
-  return clampValue(distinctness - 1, 0, 5);
+/** Distinctness beyond what two similar outlines give, capped so that no single block decides. */
+function computeDetailStrength({ distinctness, zScore }: BlockMatch): number {
+  const outlineShare = 0.15;
+  return DETAIL_WEIGHT * clampValue(distinctness - outlineShare * zScore, 0, 2);
 }
 
-/** Returns `transform` refined once more if independent blocks confirm it, otherwise `null`. */
+/** The weights are scaled so that a chance sum does not grow with the block count. */
+function weighMatches(
+  matches: BlockMatch[],
+  transform: SimilarityTransform,
+  level: Level,
+  pixelsPerUnit: number,
+): Correspondence[] {
+  const neighborCounts = countAgreeingNeighbors(
+    matches,
+    transform,
+    NEIGHBOR_TOLERANCE_PIXELS / pixelsPerUnit,
+  );
+  return matches.map((match, index) => {
+    const coherence = clampValue(
+      (neighborCounts[index]! - CHANCE_NEIGHBOR_COUNT) /
+        (FULL_NEIGHBOR_COUNT - CHANCE_NEIGHBOR_COUNT),
+      0,
+      1,
+    );
+    const { x, y } = computeResidual(match, transform);
+    const weight =
+      coherence * computeAgreement(x, y, RESIDUAL_TOLERANCE) * level.computeStrength(match);
+    return { from: match.from, to: match.to, weight: weight / Math.sqrt(matches.length) };
+  });
+}
+
+/** Measures how well the blocks confirm `initial`, and refits a confirmed transform to them. */
 export function* verifyTransform(
   pyramids: PyramidPair,
-  transform: SimilarityTransform,
-): Task<SimilarityTransform | null> {
-  const periphery = yield* refineTransform(pyramids, transform, PERIPHERY_STAGE);
-  const peripheryVotes = collectVotes(periphery, computePeripheryStrength);
-  const peripheryConfidence =
-    PERIPHERY_WEIGHT * sumVotesOutside(peripheryVotes, { x: 0, y: 0 }, CENTER_RADIUS);
-  if (peripheryConfidence >= MIN_CONFIDENCE) return periphery.transform;
-
-  const detail = yield* refineTransform(pyramids, transform, DETAIL_STAGE);
-  const secondDetail = yield* refineTransform(pyramids, detail.transform, SECOND_DETAIL_STAGE);
-  const detailVotes = [detail, secondDetail].flatMap((result) =>
-    collectVotes(result, computeDetailStrength),
-  );
-  const detailConfidence = sumVotes(detailVotes) / 2;
-  if (peripheryConfidence + detailConfidence < MIN_CONFIDENCE) return null;
-  return detailConfidence > peripheryConfidence ? detail.transform : periphery.transform;
+  initial: SimilarityTransform,
+): Task<Verification> {
+  const { transform } = yield* refineTransform(pyramids, initial, FINAL_STAGE);
+  const support: Correspondence[] = [];
+  let confidence = 0;
+  for (const [index, stagger] of STAGGERS.entries()) {
+    for (const level of LEVELS) {
+      const matches = yield* matchBlocks(pyramids, transform, { ...level, stagger });
+      if (matches.length < MIN_MATCH_COUNT) continue;
+      const unit = Math.min(1, transform.scale);
+      const { pixelsPerUnit } = selectBand(pyramids.a, level.resolution / unit);
+      support.push(...weighMatches(matches, transform, level, pixelsPerUnit * unit));
+    }
+    confidence = support.reduce((sum, { weight }) => sum + weight, 0) / (index + 1);
+    if (confidence >= DECISIVE_CONFIDENCE) break;
+  }
+  return {
+    transform: confidence >= MIN_CONFIDENCE ? fitSimilarity(support) : transform,
+    confidence,
+  };
 }

@@ -16,10 +16,6 @@ export function isWithinRadius(point: Point, center: Point, radius: number): boo
   return x * x + y * y < radius * radius;
 }
 
-export function sumVotesOutside(votes: Vote[], center: Point, radius: number): number {
-  return sumVotes(votes.filter(({ position }) => !isWithinRadius(position, center, radius)));
-}
-
 /** Diameter of half the image: the size of a lesion in a close-up. */
 const CLUSTER_RADIUS = 0.26;
 
