@@ -1,4 +1,11 @@
-import { captureScreen, chooseFiles, expect, getSamplePhotoPath, readDownload, test } from './support';
+import {
+  captureScreen,
+  chooseFiles,
+  expect,
+  getSamplePhotoPath,
+  readDownload,
+  test,
+} from './support';
 
 const DAY = 86_400_000;
 
@@ -8,7 +15,11 @@ async function openBackupScreen(page) {
 }
 
 function chooseBackup(page, path) {
-  return chooseFiles(page, () => page.getByRole('button', { name: 'Restore from a backup' }).click(), [path]);
+  return chooseFiles(
+    page,
+    () => page.getByRole('button', { name: 'Restore from a backup' }).click(),
+    [path],
+  );
 }
 
 /** Makes the first backup from the Backup screen. */
@@ -21,7 +32,11 @@ async function createFirstBackup(page) {
   return { ...(await readDownload(page, () => confirmButton.click())), recoveryKey };
 }
 
-test('a backup restores on a fresh install, byte for byte', async ({ page, dev, launchSecondDevice }) => {
+test('a backup restores on a fresh install, byte for byte', async ({
+  page,
+  dev,
+  launchSecondDevice,
+}) => {
   await dev.loadSampleData(['Marta Nowak']);
   await openBackupScreen(page);
   const backup = await createFirstBackup(page);

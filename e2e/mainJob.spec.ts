@@ -11,7 +11,7 @@ import { getButton } from './support/comparisons';
 import { exportFile } from './support/exports';
 
 /** The preview's server delivers what a phone has in its bundle and on its disk. */
-const BUNDLED_PATH = /^\/(app-files|assets)\b/;
+const BUNDLED_PATH = /^\/(_expo|app-files|assets)\b/;
 
 test('a visit from a new patient to an exported comparison makes no network request', async ({
   page,
