@@ -64,7 +64,7 @@ async function pressButton(name: string | RegExp): Promise<void> {
 async function showCapture(params: RouteParams['Capture']): Promise<void> {
   await navigateTo('Capture', params);
   // The tags sheet hides the screen from accessibility queries as soon as it opens.
-  await screen.findByRole('button', { name: 'Take photo', includeHiddenElements: true });
+  await screen.findByLabelText('Take photo', { includeHiddenElements: true });
   reportLayouts();
 }
 
