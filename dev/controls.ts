@@ -46,7 +46,7 @@ export interface BrowserControls {
   /** Returns the paths of the app's files, optionally only those under `directory`. */
   listFiles(directory?: string): Promise<string[]>;
   readFileAsBase64(path: string): Promise<string>;
-  /** Runs `sql` on the app's connection. The app is not told about writes. */
+  /** Runs `sql` in its own transaction. The app is not told about writes. */
   executeQuery(sql: string, parameters?: SqlValue[]): Promise<unknown[][]>;
   /** Deletes all data and reloads, like a reinstall. */
   resetDevice(): void;

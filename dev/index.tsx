@@ -16,7 +16,16 @@ async function createRootElement(): Promise<ReactElement> {
   const environment = isBrowser ? await createBrowserEnvironment() : createPhoneEnvironment();
   const controls = createDevControls(environment);
   if (environment.browser) {
-    window.sameframeDev = { ...controls, ...environment.browser.controls };
+    const browserControls = environment.browser.controls;
+    window.sameframeDev = {
+      ...controls,
+      ...browserControls,
+      // Without a transaction of its own, the statement could join one that the app has open.
+      executeQuery: (sql, parameters) =>
+        controls
+          .getContext()
+          .database.runTransaction(() => browserControls.executeQuery(sql, parameters)),
+    };
   }
   return (
     <View className="flex-1">
